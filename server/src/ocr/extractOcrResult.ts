@@ -1,0 +1,47 @@
+import type {RecognizedLine} from '../adapters/inference/types.js';
+import type {Category} from '../vocabulary/categories.js';
+import {suggestCategory} from '../vocabulary/suggestCategory.js';
+import {findEmails} from './emailAddresses.js';
+import {findPhones} from './findPhones.js';
+import {listPhoneCountries} from './phoneNumbers.js';
+import type {PhotoLocale} from './photoLocale.js';
+import {suggestTitle} from './suggestTitle.js';
+
+const MAX_TEXT_LENGTH = 2000;
+const MAX_CONTACT_COUNT = 3;
+
+export interface OcrResult {
+  text: string;
+  phones: string[];
+  emails: string[];
+  suggestedTitle: string;
+  suggestedCategory: Category | null;
+}
+
+export function joinLines(lines: RecognizedLine[]): string {
+  return lines.map(line => line.text).join('\n');
+}
+
+function selectContacts(
+  lines: RecognizedLine[],
+  findContacts: (text: string) => string[],
+): string[] {
+  const contacts = lines.flatMap(line => findContacts(line.text));
+  return [...new Set(contacts)].slice(0, MAX_CONTACT_COUNT);
+}
+
+export function extractOcrResult(
+  lines: RecognizedLine[],
+  locale: PhotoLocale,
+): OcrResult {
+  const countries = listPhoneCountries(locale);
+  const text = joinLines(lines).slice(0, MAX_TEXT_LENGTH);
+  const suggestedTitle = suggestTitle(lines);
+  return {
+    text,
+    phones: selectContacts(lines, line => findPhones(line, countries)),
+    emails: selectContacts(lines, findEmails),
+    suggestedTitle,
+    suggestedCategory: suggestCategory(`${suggestedTitle}\n${text}`),
+  };
+}

@@ -1,0 +1,39 @@
+import {
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+  type CountryCode,
+  type PhoneNumber,
+} from 'libphonenumber-js/max';
+
+import {listCountries, type PhotoLocale} from './photoLocale.js';
+
+export function listPhoneCountries(locale: PhotoLocale): CountryCode[] {
+  return listCountries(locale).filter(isSupportedCountry);
+}
+
+/** Returns the valid interpretations of `text`, in the order of `countries`. */
+export function parseValidPhones(
+  text: string,
+  countries: CountryCode[],
+): PhoneNumber[] {
+  // A number that starts with + needs no country.
+  const defaultCountries = text.startsWith('+') ? [undefined] : countries;
+  return defaultCountries
+    .map(defaultCountry =>
+      parsePhoneNumberFromString(text, {defaultCountry, extract: false}),
+    )
+    .filter((phone): phone is PhoneNumber => phone?.isValid() === true);
+}
+
+/** Returns the number in E.164, or null when `text` is not one valid number. */
+export function normalizeTypedPhone(
+  text: string,
+  locale: PhotoLocale,
+): string | null {
+  const dialString = text
+    .normalize('NFKC')
+    .replace(/[\s\p{Cf}\p{Pd}().·•/]/gu, '')
+    .replace(/^tel:?/i, '');
+  const [phone] = parseValidPhones(dialString, listPhoneCountries(locale));
+  return phone?.number ?? null;
+}
