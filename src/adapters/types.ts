@@ -123,6 +123,11 @@ export interface LinkAdapter {
   subscribeToUrl(listener: (url: string) => void): Unsubscribe;
 }
 
+export interface BackButtonAdapter {
+  /** While subscribed, Android's back press calls the newest listener only. */
+  subscribe(listener: () => void): Unsubscribe;
+}
+
 export interface CameraHandle {
   takePhoto(options: {isFlashOn: boolean}): Promise<LocalPhoto>;
 }
@@ -149,6 +154,7 @@ export interface Adapters {
   notifications: NotificationAdapter;
   crashReporter: CrashReporter;
   links: LinkAdapter;
+  backButton: BackButtonAdapter;
   map: MapAdapter;
   /** Fills its parent with the viewfinder. */
   CameraView: ComponentType<CameraViewProps>;

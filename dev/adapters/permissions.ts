@@ -1,0 +1,37 @@
+import type {PermissionsAdapter} from '@/adapters/types';
+
+import {
+  getSettings,
+  recordEvent,
+  subscribeToSettings,
+  updateSettings,
+} from '../device/deviceStore';
+
+function serializePermissions(): string {
+  return JSON.stringify(getSettings().permissions);
+}
+
+export function createBrowserPermissions(): PermissionsAdapter {
+  let knownPermissions = serializePermissions();
+
+  // On a phone, a permission changes while the app is in the background.
+  // react-native-web reports this event as a return to the foreground.
+  subscribeToSettings(() => {
+    if (serializePermissions() !== knownPermissions) {
+      knownPermissions = serializePermissions();
+      document.dispatchEvent(new Event('visibilitychange'));
+    }
+  });
+
+  return {
+    check: async name => getSettings().permissions[name],
+    async request(name) {
+      const {permissions, promptAnswers} = getSettings();
+      if (permissions[name] === 'requestable') {
+        updateSettings({permissions: {[name]: promptAnswers[name]}});
+      }
+      return getSettings().permissions[name];
+    },
+    openSettings: async () => recordEvent({type: 'openSettings'}),
+  };
+}
