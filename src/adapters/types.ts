@@ -65,9 +65,12 @@ export interface LocalPhoto {
 export interface PhotoAdapter {
   /** Resolves to the original file with its metadata, or null on cancellation. */
   pickFromGallery(): Promise<LocalPhoto | null>;
-  /** Resolves to null on cancellation. */
+  /** Asks for the camera permission and rejects without it; null on cancellation. */
   takeWithSystemCamera(): Promise<LocalPhoto | null>;
-  /** Writes an upright JPEG whose longer side is at most `maxSidePixels`. */
+  /**
+   * Writes an upright JPEG whose longer side is at most `maxSidePixels`, or
+   * returns the original when that is the smaller file. Rejects for a non-image.
+   */
   compress(photo: LocalPhoto, maxSidePixels: number): Promise<LocalPhoto>;
 }
 
@@ -78,6 +81,7 @@ export interface FileAdapter {
    * `fileName`, because the app's directory moves between iOS app updates.
    */
   storePhoto(photo: LocalPhoto, fileName: string): Promise<void>;
+  /** Rejects when the file is absent. */
   getStoredPhoto(fileName: string): Promise<LocalPhoto>;
   listStoredPhotos(): Promise<string[]>;
   /** Succeeds when the file is already absent. */
