@@ -1,6 +1,6 @@
 import type {Adapters} from '@/adapters/types';
 
-import {version} from '../../package.json';
+import packageJson from '../../package.json';
 import {
   deliverLink,
   getEvents,
@@ -40,7 +40,10 @@ export function createBrowserAdapters(): Adapters {
   };
 
   return {
-    config: {apiUrl: query.get('api') ?? API_URL, appVersion: version},
+    config: {
+      apiUrl: query.get('api') ?? API_URL,
+      appVersion: packageJson.version,
+    },
     storage: browserStorage,
     secureStorage: browserSecureStorage,
     network: browserNetwork,

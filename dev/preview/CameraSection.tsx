@@ -43,7 +43,7 @@ export default function CameraSection({
           className="panel-scene"
           aria-pressed={cameraScene === 'unavailable'}
           onClick={() => updateSettings({cameraScene: 'unavailable'})}>
-          Camera fails
+          No camera
         </button>
       </div>
       <input

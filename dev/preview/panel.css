@@ -1,7 +1,7 @@
 .panel {
   flex: none;
   box-sizing: border-box;
-  width: 400px;
+  width: 450px;
   max-height: calc(100vh - 32px);
   padding: 20px 24px;
   overflow-y: auto;

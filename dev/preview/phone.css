@@ -35,12 +35,16 @@ body > div[style*='safe-area-inset-top'] {
   scrollbar-width: none;
 }
 
-/* Dark over a light screen and light over a dark one, as system bars are. */
-.preview-system-glyph {
+.preview-system-bars {
   position: absolute;
   z-index: 10000;
+  inset: 0;
   pointer-events: none;
-  backdrop-filter: grayscale(1) invert(1) contrast(100);
+}
+
+.preview-system-bars > div {
+  position: absolute;
+  background: currentColor;
 }
 
 .preview-clock,
@@ -52,13 +56,17 @@ body > div[style*='safe-area-inset-top'] {
 .preview-clock {
   left: 7.5%;
   width: 40px;
-  clip-path: url(#preview-clock);
+  mask: url('./clock.svg');
 }
 
 .preview-indicators {
   right: 7%;
   width: 72px;
-  clip-path: url(#preview-indicators);
+  mask: url('./online.svg');
+}
+
+.preview-indicators[data-online='false'] {
+  mask: url('./offline.svg');
 }
 
 .preview-home-indicator {
