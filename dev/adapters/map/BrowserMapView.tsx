@@ -56,7 +56,7 @@ function drawOverlay(map: MapLibreMap, overlay: MapOverlay): void {
   layers.forEach(layer => map.addLayer(layer as LayerSpecification));
 }
 
-export function BrowserMapView({
+export default function BrowserMapView({
   ref,
   mapStyle,
   camera,

@@ -3,7 +3,7 @@ import {Protocol} from 'pmtiles';
 
 import type {MapAdapter, MapAssetUrls} from '@/adapters/mapTypes';
 
-import {BrowserMapView} from './BrowserMapView';
+import BrowserMapView from './BrowserMapView';
 
 /** dev/mapStaticEntries.js serves these paths. */
 async function resolveAssetUrls(): Promise<MapAssetUrls> {

@@ -15,8 +15,7 @@ interface NativeMapOverlayProps {
 /** A source without `onPress` is not hit-tested; the press bubbles to the map. */
 function enableHitTesting(): void {}
 
-/** Memoised, because `GeoJSONSource` serialises `data` on every render. */
-export const NativeMapOverlay = memo(function NativeMapOverlay({
+function NativeMapOverlay({
   overlay,
   sourceRefs,
 }: NativeMapOverlayProps): ReactElement {
@@ -34,4 +33,7 @@ export const NativeMapOverlay = memo(function NativeMapOverlay({
       ))}
     </GeoJSONSource>
   );
-});
+}
+
+// `GeoJSONSource` serialises `data` on every render.
+export default memo(NativeMapOverlay);

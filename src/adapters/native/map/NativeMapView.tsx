@@ -16,7 +16,7 @@ import {
 
 import type {MapViewport, MapViewProps} from '@/adapters/mapTypes';
 
-import {NativeMapOverlay} from './NativeMapOverlay';
+import NativeMapOverlay from './NativeMapOverlay';
 
 /** MapLibre Native reports frames, not idleness: this long without one is idle. */
 const IDLE_DELAY_MS = 150;
@@ -27,7 +27,7 @@ function toViewport({center, zoom, bounds}: ViewState): MapViewport {
   return {lat, lng, zoom, bounds: {west, south, east, north}};
 }
 
-export function NativeMapView({
+export default function NativeMapView({
   ref,
   mapStyle,
   camera,

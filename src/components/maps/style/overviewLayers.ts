@@ -1,0 +1,69 @@
+import type {
+  FillLayerSpecification,
+  LayerSpecification,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
+
+import {
+  createLabelPaint,
+  MAP_FONT,
+  mapColor,
+  OVERVIEW_SOURCE_ID,
+} from './styleTokens';
+
+const PLACE_LABELS = [
+  {
+    placeClass: 'village',
+    minzoom: 10,
+    size: 11.5,
+    color: mapColor.districtLabel,
+  },
+  {placeClass: 'town', minzoom: 7.5, size: 12.5, color: mapColor.townLabel},
+  {placeClass: 'city', minzoom: 5, size: 13.5, color: mapColor.cityLabel},
+  {placeClass: 'metropolis', minzoom: 2, size: 15, color: mapColor.cityLabel},
+];
+
+function createFillLayer(
+  sourceLayer: string,
+  fillColor: string,
+): FillLayerSpecification {
+  return {
+    id: `overview-${sourceLayer}`,
+    type: 'fill',
+    source: OVERVIEW_SOURCE_ID,
+    'source-layer': sourceLayer,
+    paint: {'fill-color': fillColor},
+  };
+}
+
+export const overviewLayers: LayerSpecification[] = [
+  createFillLayer('sea', mapColor.water),
+  createFillLayer('land', mapColor.land),
+  createFillLayer('water', mapColor.water),
+  {
+    id: 'overview-boundary',
+    type: 'line',
+    source: OVERVIEW_SOURCE_ID,
+    'source-layer': 'boundary',
+    paint: {'line-color': mapColor.boundary, 'line-width': 1},
+  },
+  ...PLACE_LABELS.map(
+    ({placeClass, minzoom, size, color}): SymbolLayerSpecification => ({
+      id: `overview-${placeClass}`,
+      type: 'symbol',
+      source: OVERVIEW_SOURCE_ID,
+      'source-layer': 'place',
+      minzoom,
+      filter: ['==', ['get', 'class'], placeClass],
+      layout: {
+        'text-field': ['get', 'name'],
+        'text-font': MAP_FONT,
+        'text-size': ['interpolate', ['linear'], ['zoom'], 3, 11, 9, size],
+        'text-max-width': 7,
+        'text-padding': 8,
+        'symbol-sort-key': ['-', 0, ['get', 'population']],
+      },
+      paint: createLabelPaint(color),
+    }),
+  ),
+];
