@@ -1,10 +1,11 @@
-const path = require('node:path');
-
 module.exports = {
   presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
-  plugins: [
-    ['module-resolver', {alias: {'@': path.join(__dirname, 'src')}}],
-    // zod is published with `export * as`, which the preset leaves alone.
-    '@babel/plugin-transform-export-namespace-from',
+  // zod is published with `export * as`, which the preset leaves alone.
+  plugins: ['@babel/plugin-transform-export-namespace-from'],
+  overrides: [
+    {
+      exclude: /node_modules/,
+      plugins: [['module-resolver', {cwd: __dirname, alias: {'@': './src'}}]],
+    },
   ],
 };

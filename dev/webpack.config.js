@@ -20,9 +20,7 @@ const babelLoader = {
       ],
       'nativewind/babel',
     ],
-    plugins: [
-      ['module-resolver', {alias: {'@': path.join(rootDirectory, 'src')}}],
-    ],
+    plugins: [['module-resolver', {cwd: rootDirectory, alias: {'@': './src'}}]],
   },
 };
 

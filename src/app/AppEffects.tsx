@@ -1,0 +1,19 @@
+import type {ReactElement} from 'react';
+
+import AccountEffects from '@/account/AccountEffects';
+import {useOriginTracking} from '@/hooks/useOriginTracking';
+import {useDeepLinks} from '@/navigation/useDeepLinks';
+import {useQueueRunner} from '@/offline/useQueueRunner';
+import {useRealtimeConnection} from '@/realtime/useRealtimeConnection';
+
+import {useAccountCacheReset} from './useAccountCacheReset';
+
+/** Work that belongs to no screen. It is mounted once navigation is ready. */
+export default function AppEffects(): ReactElement {
+  useAccountCacheReset();
+  useDeepLinks();
+  useOriginTracking();
+  useQueueRunner();
+  useRealtimeConnection();
+  return <AccountEffects />;
+}

@@ -1,0 +1,114 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import {type ReactElement, type ReactNode, useEffect, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {useAdapters} from '@/adapters/AdaptersContext';
+import AppText from '@/components/AppText';
+
+export interface SheetControlProps {
+  isVisible: boolean;
+  /** Called when the user drags the sheet down, taps outside or presses Back. */
+  onClose: () => void;
+}
+
+interface SheetProps extends SheetControlProps {
+  title: string;
+  children: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t('common.close')}
+      accessibilityHint=""
+    />
+  );
+}
+
+// The library's own background and handle announce English labels.
+function Background({style}: BottomSheetBackgroundProps): ReactElement {
+  return <View className="rounded-t-sheet bg-white" style={style} />;
+}
+
+function Handle(): ReactElement {
+  return (
+    <View className="items-center py-2.5">
+      <View className="h-1 w-10 rounded-full bg-disabled" />
+    </View>
+  );
+}
+
+/** A bottom sheet as tall as its content, which scrolls when it does not fit. */
+export default function Sheet({
+  isVisible,
+  onClose,
+  title,
+  children,
+}: SheetProps): ReactElement {
+  const {backButton} = useAdapters();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+  const insets = useSafeAreaInsets();
+  const {height} = useWindowDimensions();
+
+  useEffect(() => {
+    if (isVisible) {
+      modalRef.current?.present();
+    } else if (isPresentedRef.current) {
+      modalRef.current?.dismiss();
+    }
+    isPresentedRef.current = isVisible;
+  }, [isVisible]);
+
+  useEffect(
+    () => (isVisible ? backButton.subscribe(onClose) : undefined),
+    [backButton, isVisible, onClose],
+  );
+
+  const handleDismiss = (): void => {
+    if (isPresentedRef.current) {
+      isPresentedRef.current = false;
+      onClose();
+    }
+  };
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      stackBehavior="push"
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      maxDynamicContentSize={height - insets.top - 12}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}>
+      <BottomSheetScrollView>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={{paddingBottom: insets.bottom + 12}}>
+          <AppText role="heading" variant="title" className="px-5 pb-3 pt-2">
+            {title}
+          </AppText>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

@@ -1,0 +1,48 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+import type {ReportTargetType} from '@/api/generated/api';
+
+export type MainTabParamList = {
+  Feed: undefined;
+  Map: undefined;
+  Capture: undefined;
+  Leaderboard: undefined;
+  Profile: undefined;
+};
+
+export type RootStackParamList = {
+  Onboarding: undefined;
+  Main: NavigatorScreenParams<MainTabParamList> | undefined;
+  Origin: undefined;
+  Search: undefined;
+  Saved: undefined;
+  NoticeDetail: {noticeId: string};
+  PhotoViewer: {uri: string};
+  AddComment: {noticeId: string};
+  Review: {draftId: string};
+  PublishResult: {actionId: string};
+  EditNotice: {noticeId: string};
+  Outbox: undefined;
+  SignIn: undefined;
+  EditName: undefined;
+  Notifications: undefined;
+  NotificationSettings: undefined;
+  Settings: undefined;
+  Password: undefined;
+  BlockedUsers: undefined;
+  DeleteAccount: undefined;
+  About: undefined;
+  Report: {targetType: ReportTargetType; targetId: string};
+  ClaimForm: {noticeId: string};
+  MyClaims: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}
