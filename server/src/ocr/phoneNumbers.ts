@@ -8,7 +8,7 @@ import {
 import {listCountries, type PhotoLocale} from './photoLocale.js';
 
 export function listPhoneCountries(locale: PhotoLocale): CountryCode[] {
-  return listCountries(locale).filter(isSupportedCountry);
+  return listCountries(locale).filter(country => isSupportedCountry(country));
 }
 
 /** Returns the valid interpretations of `text`, in the order of `countries`. */

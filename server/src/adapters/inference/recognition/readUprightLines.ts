@@ -1,0 +1,95 @@
+import {joinLineFragments} from './arrangeBoxes.js';
+import {decodePhoto, type DecodedPhoto} from './decodePhoto.js';
+import {fitBoxToText} from './fitBoxToText.js';
+import {cropLine, DEFAULT_VIEW} from './lineViews.js';
+import {
+  flipBox,
+  getQuarterTurns,
+  scaleBox,
+  type OrientedBox,
+} from './orientedBox.js';
+import type {PaddleModels} from './paddleModels.js';
+import {getConfidence, type Reading} from './reading.js';
+
+/** Bounds the time spent on a page of small print. The largest lines are kept. */
+const MAX_LINE_COUNT = 40;
+/** Upside-down text is rarely read with this confidence. */
+const UPRIGHT_CONFIDENCE = 0.9;
+
+export interface DetectedLine {
+  box: OrientedBox;
+  reading: Reading;
+}
+
+interface LineDirections {
+  forward: DetectedLine;
+  best: DetectedLine;
+}
+
+function isVertical(box: OrientedBox): boolean {
+  return getQuarterTurns(box) % 2 === 1;
+}
+
+/** Counts the characters that were read with near certainty. */
+function measureLegibility({reading}: DetectedLine): number {
+  return reading.probabilities.reduce((sum, value) => sum + value ** 4, 0);
+}
+
+async function readAllBoxes(
+  paddle: PaddleModels,
+  photo: DecodedPhoto,
+): Promise<LineDirections[]> {
+  const readBox = async (box: OrientedBox): Promise<DetectedLine> => ({
+    box,
+    reading: await paddle.readLine(cropLine(photo.colour, box, DEFAULT_VIEW)),
+  });
+  const scale = photo.colour.width / photo.reduced.width;
+  const boxes = joinLineFragments(await paddle.detectBoxes(photo.reduced))
+    .slice(0, MAX_LINE_COUNT)
+    .map(box => fitBoxToText(photo.grey, scaleBox(box, scale)));
+
+  const lines: LineDirections[] = [];
+  for (const box of boxes) {
+    const forward = await readBox(box);
+    const isUpright =
+      !isVertical(box) && getConfidence(forward.reading) >= UPRIGHT_CONFIDENCE;
+    const backward = isUpright ? forward : await readBox(flipBox(box));
+    const isForwardBetter =
+      measureLegibility(forward) >= measureLegibility(backward);
+    lines.push({forward, best: isForwardBetter ? forward : backward});
+  }
+  return lines;
+}
+
+/** Large words decide, so that a row of tear-off strips cannot turn the photo. */
+function findPageTurns(lines: DetectedLine[]): number {
+  const weights = [0, 1, 2, 3].map(quarterTurns =>
+    lines
+      .filter(({box}) => getQuarterTurns(box) === quarterTurns)
+      .reduce((total, line) => {
+        const wordWeight = /\p{L}{4}/u.test(line.reading.text) ? 1 : 0.1;
+        return total + wordWeight * line.box.height * measureLegibility(line);
+      }, 0),
+  );
+  return weights.indexOf(Math.max(...weights));
+}
+
+/** A sideways or upside-down photo is turned upright and read again. */
+export async function readUprightLines(
+  paddle: PaddleModels,
+  jpeg: Uint8Array,
+): Promise<{photo: DecodedPhoto; lines: DetectedLine[]}> {
+  let photo = await decodePhoto(jpeg, 0);
+  let lines = await readAllBoxes(paddle, photo);
+  const pageTurns = findPageTurns(lines.map(({best}) => best));
+  if (pageTurns !== 0) {
+    photo = await decodePhoto(jpeg, pageTurns);
+    lines = await readAllBoxes(paddle, photo);
+  }
+  return {
+    photo,
+    lines: lines.map(({forward, best}) =>
+      isVertical(forward.box) ? best : forward,
+    ),
+  };
+}
