@@ -35,16 +35,12 @@ body > div[style*='safe-area-inset-top'] {
   scrollbar-width: none;
 }
 
-.preview-system-bars {
-  position: absolute;
-  z-index: 10000;
-  inset: 0;
-  pointer-events: none;
-}
-
+/* Dark over a light screen and light over a dark one, as on a phone. */
 .preview-system-bars > div {
   position: absolute;
-  background: currentColor;
+  z-index: 10000;
+  pointer-events: none;
+  backdrop-filter: grayscale(1) invert(1) contrast(100);
 }
 
 .preview-clock,
