@@ -78,7 +78,7 @@ export interface MapViewProps {
   /** Called when the visible tiles are drawn and nothing is moving. */
   onIdle: () => void;
   /** Receives the overlay features under the finger, if any. */
-  onPress?: (features: Feature[]) => void;
+  onPress?: (features: Feature[], lngLat: [number, number]) => void;
 }
 
 export interface MapAdapter {

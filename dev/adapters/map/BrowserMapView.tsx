@@ -110,6 +110,7 @@ export default function BrowserMapView({
       map.queryRenderedFeatures(createBox(point, HITBOX_RADIUS_POINTS), {
         layers: overlays.flatMap(({layers}) => layers.map(({id}) => id)),
       }),
+      map.unproject(point).toArray(),
     ),
   );
   const createMap = useEffectEvent(

@@ -127,7 +127,10 @@ export default function NativeMapView({
         }
       }}
       onPress={({nativeEvent}) =>
-        onPress?.('features' in nativeEvent ? nativeEvent.features : [])
+        onPress?.(
+          'features' in nativeEvent ? nativeEvent.features : [],
+          nativeEvent.lngLat,
+        )
       }>
       <Camera
         ref={cameraRef}
