@@ -29,7 +29,7 @@ export type RootStackParamList = {
   Notifications: undefined;
   NotificationSettings: undefined;
   Settings: undefined;
-  Password: undefined;
+  Password: {isCodeVerified: boolean} | undefined;
   BlockedUsers: undefined;
   DeleteAccount: undefined;
   About: undefined;
