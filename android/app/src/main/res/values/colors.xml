@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#2B3FD6</color>
+</resources>
