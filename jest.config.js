@@ -2,6 +2,7 @@ const untranspiledPackages = [
   'react-native',
   '@react-native',
   '@react-navigation',
+  '@rapideditor/country-coder',
   '@gorhom',
   '@shopify/flash-list',
   'nativewind',
