@@ -3,6 +3,7 @@ import {defineConfig} from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['test/**/*.test.ts'],
+    globalSetup: ['test/support/globalSetup.ts'],
     env: {ORT_DISABLE_TELEMETRY: '1'},
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -41,26 +41,20 @@ export type SubscribeMessage = z.infer<typeof subscribeMessageSchema>;
 export const serverMessageSchema = z
   .union([
     z.object({type: z.literal('subscribed')}).meta({id: 'SubscribedMessage'}),
-    z
-      .object({type: z.literal('heartbeat')})
-      .meta({
-        id: 'HeartbeatMessage',
-        description:
-          'Sent every 30 seconds, because a client cannot observe ping frames.',
-      }),
-    z
-      .object({type: z.literal('resync')})
-      .meta({
-        id: 'ResyncMessage',
-        description: 'Events may have been missed; refetch.',
-      }),
-    z
-      .object({type: z.literal('error'), error: errorBodySchema})
-      .meta({
-        id: 'ErrorMessage',
-        description:
-          'The server closes the socket next: with code 4401 for invalidToken, else 4400.',
-      }),
+    z.object({type: z.literal('heartbeat')}).meta({
+      id: 'HeartbeatMessage',
+      description:
+        'Sent every 30 seconds, because a client cannot observe ping frames.',
+    }),
+    z.object({type: z.literal('resync')}).meta({
+      id: 'ResyncMessage',
+      description: 'Events may have been missed; refetch.',
+    }),
+    z.object({type: z.literal('error'), error: errorBodySchema}).meta({
+      id: 'ErrorMessage',
+      description:
+        'The server closes the socket next: with code 4401 for invalidToken, else 4400.',
+    }),
     z
       .object({
         type: z.literal('notice.active'),

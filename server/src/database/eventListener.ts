@@ -1,0 +1,65 @@
+import {setTimeout as delay} from 'node:timers/promises';
+import pg from 'pg';
+import type {Logger} from 'pino';
+import {EVENT_CHANNEL} from './events.js';
+import {CONNECTION_OPTIONS} from './pool.js';
+
+const RECONNECT_DELAY_MS = 500;
+
+interface EventHandlers {
+  onEvent(payload: string): void;
+  /** Events published while the connection was down are lost. */
+  onReconnect(): void;
+}
+
+/** Keeps a LISTEN connection open. Resolves, once it listens, to the function that stops it. */
+export async function listenForEvents(
+  connectionString: string | undefined,
+  logger: Logger,
+  handlers: EventHandlers,
+): Promise<() => Promise<void>> {
+  let isStopped = false;
+  let reconnection = Promise.resolve();
+
+  async function connect(): Promise<pg.Client> {
+    const newClient = new pg.Client({...CONNECTION_OPTIONS, connectionString});
+    newClient.on('error', error =>
+      logger.warn({error}, 'The LISTEN connection failed'),
+    );
+    newClient.on(
+      'notification',
+      ({payload}) => payload && handlers.onEvent(payload),
+    );
+    try {
+      await newClient.connect();
+      await newClient.query(`LISTEN ${EVENT_CHANNEL}`);
+    } catch (error) {
+      await newClient.end();
+      throw error;
+    }
+    newClient.once('end', () => {
+      reconnection = reconnect();
+    });
+    return newClient;
+  }
+
+  async function reconnect(): Promise<void> {
+    while (!isStopped) {
+      try {
+        client = await connect();
+        handlers.onReconnect();
+        return;
+      } catch (error) {
+        logger.debug({error}, 'The LISTEN connection cannot be reopened yet');
+        await delay(RECONNECT_DELAY_MS);
+      }
+    }
+  }
+
+  let client = await connect();
+  return async () => {
+    isStopped = true;
+    await reconnection;
+    await client.end();
+  };
+}

@@ -1,0 +1,50 @@
+import type {Database} from './queries.js';
+
+/** Every job and its payload. A job can run more than once, so each handler is idempotent. */
+export interface JobPayloads {
+  deleteMediaFiles: {keys: string[]};
+  expireNotices: object;
+  moderateNotice: {noticeId: string};
+  notifyNearbyUsers: {noticeId: string};
+  sendPush: {notificationId: string};
+  unlockAbandonedJobs: object;
+}
+
+export type JobName = keyof JobPayloads;
+
+interface JobOptions {
+  delaySeconds?: number;
+  /** Jobs with a lower number run first; the default is 0. */
+  priority?: number;
+}
+
+export async function enqueueJobs<Name extends JobName>(
+  database: Database,
+  name: Name,
+  payloads: JobPayloads[Name][],
+  {delaySeconds = 0, priority = 0}: JobOptions = {},
+): Promise<void> {
+  await database.query(
+    `SELECT graphile_worker.add_job($1, payload, run_at => now() + make_interval(secs => $3), priority => $4)
+     FROM json_array_elements($2) AS payload`,
+    [name, JSON.stringify(payloads), delaySeconds, priority],
+  );
+}
+
+export function enqueueJob<Name extends JobName>(
+  database: Database,
+  name: Name,
+  payload: JobPayloads[Name],
+  options?: JobOptions,
+): Promise<void> {
+  return enqueueJobs(database, name, [payload], options);
+}
+
+/** Frees the jobs of a killed process, which graphile-worker would keep locked for 4 hours. */
+export async function unlockAbandonedJobs(database: Database): Promise<void> {
+  await database.query(
+    `SELECT graphile_worker.force_unlock_workers(array(
+       SELECT DISTINCT locked_by FROM graphile_worker.jobs WHERE locked_at < now() - interval '2 minutes'
+     ))`,
+  );
+}

@@ -1,0 +1,58 @@
+import {RateLimiterPostgres, RateLimiterRes} from 'rate-limiter-flexible';
+import type {Dependencies} from '../dependencies.js';
+import {computeKeyedHash} from '../utils/hashes.js';
+import {ApiError} from './errors.js';
+
+const HOUR_SECONDS = 3600;
+const DAY_SECONDS = 24 * HOUR_SECONDS;
+
+export const RATE_LIMITS = {
+  // Generous, because a mobile carrier puts many users behind one IP address.
+  authRequestsPerIp: {points: 600, duration: 600},
+  codesPerAddress: {points: 20, duration: DAY_SECONDS},
+  codeFailuresPerAddress: {points: 20, duration: DAY_SECONDS},
+  passwordFailuresPerAddress: {points: 20, duration: DAY_SECONDS},
+  passwordChangesPerUser: {points: 20, duration: HOUR_SECONDS},
+  recognitionsPerUser: {points: 300, duration: HOUR_SECONDS},
+  uploadsPerUser: {points: 300, duration: HOUR_SECONDS},
+};
+
+export type RateLimitName = keyof typeof RATE_LIMITS;
+
+export interface ConsumedPoint {
+  /** Returns the point, for a limit that counts only failures or only successes. */
+  refund(): Promise<void>;
+}
+
+/** Counts one event for `subject` across all server processes, or throws rateLimited. */
+export async function consumeRateLimit(
+  {pool, settings}: Dependencies,
+  name: RateLimitName,
+  subject: string,
+): Promise<ConsumedPoint> {
+  const limiter = new RateLimiterPostgres({
+    ...RATE_LIMITS[name],
+    keyPrefix: name,
+    storeClient: pool,
+    storeType: 'pool',
+    tableName: 'rate_limits',
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+  });
+  const key = computeKeyedHash(settings.authSecret, name, subject);
+  try {
+    await limiter.consume(key);
+  } catch (error) {
+    if (error instanceof RateLimiterRes) {
+      throw new ApiError('rateLimited', {
+        retryAfterSeconds: Math.ceil(error.msBeforeNext / 1000),
+      });
+    }
+    throw error;
+  }
+  return {
+    async refund() {
+      await limiter.reward(key);
+    },
+  };
+}

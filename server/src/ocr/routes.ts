@@ -1,0 +1,9 @@
+import {bindRoute} from '../http/route.js';
+import {recognizeSignRoute} from './schemas.js';
+import {recognizeSign} from './service.js';
+
+export const ocrRoutes = [
+  bindRoute(recognizeSignRoute, (dependencies, {user, body}) =>
+    recognizeSign(dependencies, user.id, body),
+  ),
+];

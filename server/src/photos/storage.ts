@@ -1,0 +1,24 @@
+import {randomUUID} from 'node:crypto';
+import type {Dependencies} from '../dependencies.js';
+import {ApiError} from '../http/errors.js';
+
+/** Returns the new key. Call it before the transaction; a file whose transaction fails is an orphan. */
+export async function storePhoto(
+  {mediaStorage}: Dependencies,
+  jpeg: Buffer,
+): Promise<string> {
+  const key = `${randomUUID()}.jpg`;
+  await mediaStorage.write(key, jpeg).catch((cause: unknown) => {
+    throw new ApiError('serviceUnavailable', {cause});
+  });
+  return key;
+}
+
+export async function deleteMediaFiles(
+  {mediaStorage}: Dependencies,
+  {keys}: {keys: string[]},
+): Promise<void> {
+  for (const key of keys) {
+    await mediaStorage.delete(key);
+  }
+}

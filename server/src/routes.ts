@@ -1,0 +1,23 @@
+import {authRoutes} from './auth/routes.js';
+import {blockRoutes} from './blocks/routes.js';
+import {commentRoutes} from './comments/routes.js';
+import {healthRoutes} from './health/routes.js';
+import type {Route} from './http/route.js';
+import {noticeRoutes} from './notices/routes.js';
+import {notificationRoutes} from './notifications/routes.js';
+import {ocrRoutes} from './ocr/routes.js';
+import {profileRoutes} from './profiles/routes.js';
+import {voteRoutes} from './votes/routes.js';
+
+/** Express tries these in order, so the most requested come first. */
+export const ROUTES: Route[] = [
+  ...noticeRoutes,
+  ...commentRoutes,
+  ...voteRoutes,
+  ...profileRoutes,
+  ...notificationRoutes,
+  ...ocrRoutes,
+  ...authRoutes,
+  ...blockRoutes,
+  ...healthRoutes,
+];
