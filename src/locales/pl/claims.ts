@@ -1,4 +1,51 @@
 import type en from '../en/claims';
 import type {PolishTranslation} from '../types';
 
-export default {} satisfies PolishTranslation<typeof en>;
+export default {
+  form: {
+    title: 'Przejmij ogłoszenie',
+    description:
+      'To Twoja firma? Po akceptacji moderatora ogłoszenie zostanie oznaczone jako zweryfikowane i tylko Ty je edytujesz.',
+    businessName: 'Nazwa firmy',
+    role: 'Twoje stanowisko',
+    rolePlaceholder: 'Właściciel, kierowniczka…',
+    proof: 'Jak to potwierdzisz?',
+    proofType: {email: 'Firmowy e-mail', photo: 'Zdjęcie'},
+    email: 'Firmowy adres e-mail',
+    emailHint:
+      'Wyślemy na niego kod. Jeśli masz Gmaila lub inny darmowy adres, wyślij zdjęcie.',
+    usePhoto: 'Wyślij zdjęcie',
+    photoHint:
+      'Twoje zdjęcie w lokalu. Zobaczą je tylko moderatorzy, a po decyzji je usuniemy.',
+    photoRequired: 'Dodaj swoje zdjęcie w lokalu.',
+    photoPreview: 'Twoje zdjęcie potwierdzające',
+    takePhoto: 'Zrób zdjęcie',
+    pickPhoto: 'Wybierz z galerii',
+    cameraUnavailable:
+      'Nie udało się otworzyć aparatu. Wybierz zdjęcie z galerii.',
+    submit: 'Wyślij wniosek',
+    sent: 'Wniosek wysłany. Powiadomimy Cię o decyzji.',
+  },
+  title: 'Moje wnioski',
+  empty: {
+    title: 'Nie masz jeszcze wniosków',
+    description:
+      'Któreś ogłoszenie jest Twoje? Otwórz je i przejmij z poziomu menu, aby je zweryfikować.',
+    action: 'Znajdź swoje ogłoszenie',
+  },
+  state: {Pending: 'Oczekuje', Approved: 'Przyjęty', Rejected: 'Odrzucony'},
+  explanation: {
+    Pending: 'Moderator sprawdza Twoje potwierdzenie.',
+    Rejected: 'Moderator nie mógł przyjąć tego wniosku.',
+  },
+  noticeRemoved: 'To ogłoszenie nie jest już dostępne',
+  editContacts: 'Edytuj dane kontaktowe',
+  markFilled: {
+    action: 'Oznacz jako obsadzone',
+    title: 'Stanowisko jest obsadzone?',
+    description:
+      'Ogłoszenie zniknie z listy i z mapy, a jego status zmieni się na Obsadzone. Tego nie można cofnąć.',
+    confirm: 'Tak, obsadzone',
+    done: 'Oferta oznaczona jako obsadzona.',
+  },
+} satisfies PolishTranslation<typeof en>;

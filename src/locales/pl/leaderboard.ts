@@ -1,4 +1,22 @@
 import type en from '../en/leaderboard';
 import type {PolishTranslation} from '../types';
 
-export default {} satisfies PolishTranslation<typeof en>;
+export default {
+  period: {weekly: 'Tygodniowy', allTime: 'Ogólny'},
+  you: 'Ty',
+  blockedUser: 'Zablokowane konto',
+  entry: 'Miejsce {{position}}: {{name}}, {{xp}}',
+  unranked: 'Dodaj lub potwierdź ogłoszenie, aby trafić do rankingu.',
+  report: 'Zgłoś użytkownika',
+  block: 'Zablokuj użytkownika',
+  empty: {
+    weekly: 'W tym tygodniu nikt nie ma jeszcze punktów',
+    allTime: 'Nikt nie ma jeszcze punktów',
+    description: 'Dodaj jedno ogłoszenie, a pierwsze miejsce jest Twoje.',
+  },
+  guest: {
+    title: 'Kto znajduje najwięcej ofert?',
+    description:
+      'Zaloguj się, zdobywaj XP za każde dodane lub potwierdzone ogłoszenie i wspinaj się w tygodniowym rankingu.',
+  },
+} satisfies PolishTranslation<typeof en>;

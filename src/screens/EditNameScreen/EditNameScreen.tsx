@@ -1,0 +1,26 @@
+import {type ReactElement, useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import NameForm from '@/components/account/NameForm';
+import ScreenHeader from '@/components/ScreenHeader';
+import ScreenLayout from '@/components/ScreenLayout';
+import {useProfile} from '@/hooks/useProfile';
+import type {ScreenProps} from '@/navigation/types';
+
+export default function EditNameScreen({
+  navigation,
+}: ScreenProps<'EditName'>): ReactElement {
+  const {t} = useTranslation();
+  const {data: profile} = useProfile();
+  const closeScreen = useCallback(() => navigation.goBack(), [navigation]);
+  return (
+    <ScreenLayout>
+      <ScreenHeader />
+      <NameForm
+        initialName={profile?.displayName ?? ''}
+        submitLabel={t('common.save')}
+        onSaved={closeScreen}
+      />
+    </ScreenLayout>
+  );
+}
