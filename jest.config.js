@@ -7,6 +7,7 @@ const untranspiledPackages = [
   '@shopify/flash-list',
   'nativewind',
   'lucide-react-native',
+  'exifreader',
   'uuid',
   'standard-navigation',
 ];
