@@ -46,7 +46,7 @@ function requestBestFix(): Promise<PositionFix> {
 }
 
 export function createNativeLocation(
-  permissions: PermissionsAdapter,
+  permissions: Pick<PermissionsAdapter, 'check'>,
 ): LocationAdapter {
   Geolocation.setRNConfiguration({
     skipPermissionRequests: true,

@@ -48,7 +48,7 @@ async function compress(
 }
 
 export function createNativePhotos(
-  permissions: PermissionsAdapter,
+  permissions: Pick<PermissionsAdapter, 'request'>,
 ): PhotoAdapter {
   return {
     async pickFromGallery() {
