@@ -131,7 +131,8 @@ export default function BaseMap({
           }}
           onIdle={() => {
             if (handleRef.current) {
-              void checkStreets(handleRef.current);
+              // A native query rejects if the view unmounts while it runs.
+              checkStreets(handleRef.current).catch(() => undefined);
             }
           }}
         />

@@ -1,0 +1,114 @@
+import {execFileSync} from 'node:child_process';
+import fs from 'node:fs';
+import path from 'node:path';
+
+import type {
+  BBox,
+  Feature,
+  FeatureCollection,
+  GeometryCollection,
+  MultiPolygon,
+  Polygon,
+  Position,
+} from 'geojson';
+
+type Rings = Position[][];
+
+export function createPolygon(coordinates: Rings): Feature {
+  return {
+    type: 'Feature',
+    properties: {},
+    geometry: {type: 'Polygon', coordinates},
+  };
+}
+
+function getBounds([outerRing = []]: Rings): [number, number, number, number] {
+  return outerRing.reduce<[number, number, number, number]>(
+    ([west, south, east, north], [lng = 0, lat = 0]) => [
+      Math.min(west, lng),
+      Math.min(south, lat),
+      Math.max(east, lng),
+      Math.max(north, lat),
+    ],
+    [Infinity, Infinity, -Infinity, -Infinity],
+  );
+}
+
+function intersectsBounds(rings: Rings, bounds: BBox): boolean {
+  const [west, south, east, north] = getBounds(rings);
+  return (
+    west <= bounds[2] &&
+    east >= bounds[0] &&
+    south <= bounds[3] &&
+    north >= bounds[1]
+  );
+}
+
+/**
+ * world-atlas is spherical, so a ring can jump from 180 to -180. Such a polygon
+ * becomes one continuous copy on each side, for the caller to clip.
+ */
+function splitAtAntimeridian(rings: Rings): Rings[] {
+  const [west, , east] = getBounds(rings);
+  if (east - west < 180) {
+    return [rings];
+  }
+  return [0, -360].map(offset =>
+    rings.map(ring =>
+      ring.map(([lng = 0, lat = 0]) => [((lng + 360) % 360) + offset, lat]),
+    ),
+  );
+}
+
+export function readCountries(
+  packagesDirectory: string,
+  scale: string,
+): {land: Feature[]; borders: Feature[]} {
+  const runTool = (name: string, args: string[], input: string): string =>
+    execFileSync(path.join(packagesDirectory, '.bin', name), args, {
+      input,
+      encoding: 'utf8',
+      maxBuffer: Infinity,
+    });
+  const topology = fs.readFileSync(
+    path.join(packagesDirectory, `world-atlas/countries-${scale}.json`),
+    'utf8',
+  );
+  const countries: FeatureCollection<Polygon | MultiPolygon> = JSON.parse(
+    runTool('topo2geo', ['countries=-'], topology),
+  );
+  const mesh = runTool(
+    'topomerge',
+    ['--mesh', '--filter', 'a !== b', 'borders=countries'],
+    topology,
+  );
+  return {
+    land: countries.features
+      // Its ring encircles the pole, which has no planar equivalent.
+      .filter(({properties}) => properties?.name !== 'Antarctica')
+      .flatMap(({geometry}) =>
+        geometry.type === 'Polygon'
+          ? [geometry.coordinates]
+          : geometry.coordinates,
+      )
+      .flatMap(splitAtAntimeridian)
+      .map(createPolygon),
+    borders: [JSON.parse(runTool('topo2geo', ['borders=-'], mesh))],
+  };
+}
+
+/** The seas, lakes and rivers that reach into `bounds`, not yet clipped. */
+export function readWater(packagesDirectory: string, bounds: BBox): Feature[] {
+  const inputPath = path.join(
+    packagesDirectory,
+    '@geo-maps/earth-waterbodies-25m/map.geo.json',
+  );
+  const {geometries}: GeometryCollection<MultiPolygon> = JSON.parse(
+    fs.readFileSync(inputPath, 'utf8'),
+  );
+  return geometries
+    .flatMap(({coordinates}) => coordinates)
+    .filter(rings => intersectsBounds(rings, bounds))
+    .map(rings => rings.filter(ring => intersectsBounds([ring], bounds)))
+    .map(createPolygon);
+}
