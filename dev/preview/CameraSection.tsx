@@ -51,10 +51,10 @@ export default function CameraSection({
         hidden
         type="file"
         accept="image/*"
-        onChange={async ({target}) => {
+        onChange={({target}) => {
           const file = target.files?.[0];
           if (file) {
-            await setCameraFile(file);
+            void setCameraFile(file);
           }
           // Lets the same file be chosen again.
           target.value = '';

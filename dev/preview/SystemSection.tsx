@@ -49,7 +49,7 @@ export default function SystemSection({
       </div>
       <form
         className="panel-row"
-        action={formData => deliverLink(String(formData.get('url')))}>
+        action={formData => deliverLink(formData.get('url') as string)}>
         <label>
           Incoming link
           <input name="url" required placeholder="vitrina://n/…" />

@@ -1,6 +1,13 @@
 // Gradle and Xcode run this in every build:
 //   prepareBuild.ts <android|ios> <debug|release> <the app's assets directory>
-import {copyFileSync, mkdirSync, readFileSync, rmSync, statSync} from 'node:fs';
+import {
+  chmodSync,
+  copyFileSync,
+  mkdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+} from 'node:fs';
 import path from 'node:path';
 import {parseEnv} from 'node:util';
 
@@ -45,6 +52,8 @@ rmSync(outputPath, {force: true});
 if (hasStreetArchive) {
   mkdirSync(path.dirname(outputPath), {recursive: true});
   copyFileSync(archivePath, outputPath);
+  // A read-only copy would break the build steps that overwrite or sign it.
+  chmodSync(outputPath, 0o644);
 } else {
   console.log(
     `warning: STREET_TILES_PATH "${STREET_TILES_PATH}" is not a file; the map uses the overview archive only`,

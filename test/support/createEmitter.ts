@@ -1,9 +1,9 @@
 import type {Unsubscribe} from '@/adapters/types';
 
 interface Emitter<Value> {
-  subscribe(listener: (value: Value) => void): Unsubscribe;
-  emit(value: Value): void;
-  emitToNewest(value: Value): void;
+  subscribe: (listener: (value: Value) => void) => Unsubscribe;
+  emit: (value: Value) => void;
+  emitToNewest: (value: Value) => void;
 }
 
 export function createEmitter<Value>(): Emitter<Value> {
