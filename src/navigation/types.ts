@@ -19,7 +19,7 @@ export type RootStackParamList = {
   Saved: undefined;
   NoticeDetail: {noticeId: string};
   PhotoViewer: {uri: string};
-  AddComment: {noticeId: string};
+  AddComment: {noticeId: string; actionId?: string};
   Review: {draftId: string};
   PublishResult: {actionId: string};
   EditNotice: {noticeId: string};
