@@ -10,6 +10,10 @@ export interface Filters {
   categories: Category[];
 }
 
+export const MAX_RADIUS_KM = 25;
+export const RADIUS_OPTIONS_KM = [1, 3, 10, MAX_RADIUS_KM];
+export const MAX_AGE_OPTIONS_HOURS = [24, 7 * 24, 30 * 24];
+
 export const DEFAULT_FILTERS: Filters = {
   radiusKm: 10,
   maxAgeHours: null,

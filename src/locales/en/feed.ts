@@ -1,1 +1,41 @@
-export default {};
+export default {
+  nearYou: 'Near you',
+  changeOrigin: '{{name}}, change location',
+  empty: 'No jobs spotted nearby yet – be the first.',
+  filteredEmpty: 'No jobs nearby match these filters.',
+  snapSign: 'Snap a sign',
+  widen: 'Look within {{radius}}',
+  clearFilters: 'Clear filters',
+  loadMore: 'Load more jobs',
+  newJobs_one: '{{count}} new job',
+  newJobs_other: '{{count}} new jobs',
+  needsAttention_one: '{{count}} unsent item needs you',
+  needsAttention_other: '{{count}} unsent items need you',
+  offline: {
+    title: 'Offline',
+    refreshFailed: 'Couldn’t refresh',
+    updated: 'Updated {{age}}',
+    waiting_one: '{{count}} item waiting to be sent',
+    waiting_other: '{{count}} items waiting to be sent',
+  },
+  filters: {
+    title: 'Filters',
+    distance: 'Distance',
+    date: 'Spotted within',
+    category: 'Category',
+    anyTime: 'Any time',
+    hours: '{{count}} h',
+    days: '{{count}} days',
+    categoryCount_one: '{{count}} category',
+    categoryCount_other: '{{count}} categories',
+    clear: 'Clear',
+    apply: 'Show jobs',
+  },
+  saved: {
+    title: 'Saved jobs',
+    emptyTitle: 'Nothing saved yet',
+    emptyDescription:
+      'Tap the bookmark on a job to keep it on this phone, even offline.',
+    removed: 'No longer available',
+  },
+};

@@ -1,4 +1,13 @@
 import type en from '../en/search';
 import type {Translation} from '../types';
 
-export default {} satisfies Translation<typeof en>;
+export default {
+  clearText: 'Keresés törlése',
+  recent: 'Korábbi keresések',
+  removeRecent: '„{{search}}” eltávolítása',
+  introTitle: 'Milyen munkát keresel?',
+  introDescription:
+    'Írj be egy munkakört vagy egy üzletet. A „pincér” az angol és lengyel hirdetéseket is megtalálja.',
+  emptyTitle: 'Nincs találat',
+  emptyDescription: 'Próbálj másik szót, vagy keress nagyobb körben.',
+} satisfies Translation<typeof en>;

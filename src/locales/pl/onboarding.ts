@@ -1,4 +1,47 @@
 import type en from '../en/onboarding';
 import type {PolishTranslation} from '../types';
 
-export default {} satisfies PolishTranslation<typeof en>;
+export default {
+  language: 'Język',
+  next: 'Dalej',
+  skip: 'Pomiń',
+  start: 'Zaczynamy',
+  progress: 'Krok {{current}} z {{total}}',
+  slides: {
+    find: {
+      title: 'Oferty, których nie ma w internecie',
+      description:
+        'Zobacz ogłoszenia o pracę z witryn w okolicy, wypatrzone przez przechodniów.',
+    },
+    share: {
+      title: 'Widzisz ogłoszenie? Zrób zdjęcie',
+      description:
+        'Odczytamy tekst i numer telefonu, a osoby w pobliżu zobaczą je w kilka sekund.',
+    },
+    confirm: {
+      title: 'Sprawdź, co jest aktualne',
+      description:
+        'Sąsiedzi potwierdzają oferty i podpowiadają, ile można zarobić. Pomagaj i zbieraj punkty.',
+    },
+  },
+  location: {
+    title: 'Znajdź pracę najbliżej siebie',
+    description:
+      'Vitrina używa lokalizacji, by znaleźć ogłoszenia w pobliżu, i tylko gdy jest otwarta. Inni nie widzą, gdzie jesteś.',
+    use: 'Użyj mojej lokalizacji',
+    follows: 'Szuka tam, gdzie akurat jesteś',
+    chooseCity: 'Wolę wybrać miasto',
+    denied: 'Vitrina nie ma dostępu do lokalizacji. Możesz wybrać miasto.',
+    noFix:
+      'Nie udało się ustalić Twojego położenia. Włącz lokalizację lub wybierz miasto.',
+  },
+  city: {
+    title: 'Gdzie szukasz pracy?',
+    description:
+      'Pokażemy oferty wokół centrum miasta. Możesz to zmienić w każdej chwili.',
+    search: 'Szukaj miasta',
+    emptyTitle: 'Nie ma takiego miasta',
+    emptyDescription:
+      'Sprawdź pisownię lub wpisz większą miejscowość w pobliżu.',
+  },
+} satisfies PolishTranslation<typeof en>;

@@ -1,0 +1,47 @@
+import {useQueryClient} from '@tanstack/react-query';
+import {useAtomValue} from 'jotai';
+import {useEffect} from 'react';
+
+import {userIdAtom} from '@/atoms/session';
+import {useIsForeground} from '@/hooks/useIsForeground';
+import {useIsOnline} from '@/hooks/useIsOnline';
+import {getProfileKey} from '@/hooks/useProfile';
+
+import {realtimeClientAtom, subscriptionAtom} from './atoms';
+import {invalidateServerQueries} from './updateQueries';
+import {useLiveNoticeCache} from './useLiveNoticeCache';
+import {useRealtimeEvent} from './useRealtimeEvent';
+
+/** Keeps the app's one socket open while it is online and in the foreground. */
+export function useRealtimeConnection(): void {
+  const queryClient = useQueryClient();
+  const client = useAtomValue(realtimeClientAtom);
+  const subscription = useAtomValue(subscriptionAtom);
+  const userId = useAtomValue(userIdAtom);
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
+  const shouldConnect = subscription !== null && isOnline && isForeground;
+
+  useEffect(() => {
+    if (subscription !== null) {
+      client.setSubscription(subscription);
+    }
+  }, [client, subscription]);
+
+  useEffect(() => {
+    if (shouldConnect) {
+      client.start();
+      return () => client.stop();
+    }
+    return undefined;
+  }, [client, shouldConnect]);
+
+  useLiveNoticeCache();
+  useRealtimeEvent('resync', () => invalidateServerQueries(queryClient));
+  useRealtimeEvent('error', ({error}) => {
+    // The API client ends the session if this request is refused as well.
+    if (error.code === 'invalidToken') {
+      void queryClient.invalidateQueries({queryKey: getProfileKey(userId)});
+    }
+  });
+}

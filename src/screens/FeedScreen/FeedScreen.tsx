@@ -1,0 +1,39 @@
+import {useAtomValue} from 'jotai';
+import type {ReactElement} from 'react';
+
+import {filtersAtom} from '@/atoms/filters';
+import {originAtom} from '@/atoms/origin';
+import FilterBar from '@/components/filters/FilterBar';
+import OfflineBanner from '@/components/OfflineBanner';
+import ScreenLayout from '@/components/ScreenLayout';
+
+import OutboxAlert from './components/OutboxAlert';
+import {useFeed} from './hooks/useFeed';
+import EmptySection from './sections/EmptySection';
+import HeaderSection from './sections/HeaderSection';
+import ListSection from './sections/ListSection';
+
+export default function FeedScreen(): ReactElement {
+  const feed = useFeed();
+  const filters = useAtomValue(filtersAtom);
+  const cityName = useAtomValue(originAtom)?.cityName;
+  // Other filters or another city start at the top; a GPS move does not.
+  const listKey = JSON.stringify([filters, cityName]);
+  return (
+    <ScreenLayout safeEdges={[]} statusBarStyle="light-content">
+      <HeaderSection />
+      <FilterBar />
+      <OfflineBanner
+        updatedAt={feed.updatedAt}
+        hasFailed={feed.query.isError && feed.notices.length > 0}
+        className="mx-5 mt-1.5"
+      />
+      <OutboxAlert />
+      {feed.notices.length === 0 ? (
+        <EmptySection feed={feed} />
+      ) : (
+        <ListSection key={listKey} feed={feed} />
+      )}
+    </ScreenLayout>
+  );
+}
