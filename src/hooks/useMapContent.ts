@@ -1,5 +1,5 @@
+import {useIsFocused} from '@react-navigation/native';
 import {
-  type QueryClient,
   skipToken,
   useQuery,
   useQueryClient,
@@ -50,12 +50,16 @@ export function useMapContent(
 ): UseQueryResult<MapMarkers> {
   const api = useApi();
   const queryClient = useQueryClient();
+  const isFocused = useIsFocused();
   const query = useQuery({
     queryKey: MAP_CONTENT_KEY,
     queryFn: params
       ? ({signal}) => getMapContent(params, {...api, signal})
       : skipToken,
     select: selectMarkers,
+    // Live events arrive only while the screen is focused, so it refetches on return.
+    subscribed: isFocused,
+    staleTime: 0,
   });
   useEffect(() => {
     const filters = {queryKey: MAP_CONTENT_KEY};
@@ -65,18 +69,4 @@ export function useMapContent(
       .then(() => queryClient.invalidateQueries(filters));
   }, [params, queryClient]);
   return query;
-}
-
-export function removeMapPinsByPoster(
-  queryClient: QueryClient,
-  posterId: string,
-): void {
-  queryClient.setQueryData<MapContent>(
-    MAP_CONTENT_KEY,
-    content =>
-      content && {
-        ...content,
-        pins: content.pins.filter(pin => pin.posterId !== posterId),
-      },
-  );
 }

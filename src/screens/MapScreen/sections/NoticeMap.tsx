@@ -1,0 +1,94 @@
+import type {Feature} from 'geojson';
+import {type ReactElement, useMemo, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useReducedMotion} from 'react-native-reanimated';
+
+import type {MapHandle} from '@/adapters/mapTypes';
+import BaseMap from '@/components/maps/BaseMap';
+import {createCamera} from '@/components/maps/mapCamera';
+import type {MapMarkers} from '@/hooks/useMapContent';
+
+import {
+  createMarkerOverlay,
+  createPositionOverlay,
+  createSelectionOverlay,
+} from '../mapOverlays';
+import {resolveMapPress} from '../resolveMapPress';
+import type {MapNavigation} from '../useMapNavigation';
+import type {PinSelection} from '../usePinSelection';
+import {useUserPosition} from '../useUserPosition';
+
+const CAMERA_DURATION_MS = 400;
+
+interface NoticeMapProps {
+  markers: MapMarkers;
+  visibleNoticeCount: number;
+  navigation: MapNavigation;
+  selection: PinSelection;
+  onStreetCheck: (areStreetsMissing: boolean) => void;
+}
+
+export default function NoticeMap({
+  markers,
+  visibleNoticeCount,
+  navigation: {camera, viewport, moveTo, handleViewportChange},
+  selection: {selectedPin, select},
+  onStreetCheck,
+}: NoticeMapProps): ReactElement {
+  const {t} = useTranslation();
+  const isMotionReduced = useReducedMotion();
+  const mapRef = useRef<MapHandle>(null);
+  const position = useUserPosition();
+
+  const positionOverlay = useMemo(
+    () => createPositionOverlay(position),
+    [position],
+  );
+  const markerOverlay = useMemo(() => createMarkerOverlay(markers), [markers]);
+  const selectionOverlay = useMemo(
+    () => createSelectionOverlay(selectedPin),
+    [selectedPin],
+  );
+
+  const handlePress = async (
+    features: Feature[],
+    [lng, lat]: [number, number],
+  ): Promise<void> => {
+    if (!viewport || !mapRef.current) {
+      return;
+    }
+    const result = await resolveMapPress(
+      features,
+      {lat, lng},
+      viewport,
+      mapRef.current,
+    );
+    if (result.type === 'zoom') {
+      select([]);
+      moveTo(result.camera);
+      return;
+    }
+    select(result.noticeIds);
+    // The preview card can cover the lower half of a small screen.
+    if (result.noticeIds.length > 0 && lat < viewport.lat) {
+      moveTo(createCamera({lat, lng: viewport.lng}, viewport.zoom));
+    }
+  };
+
+  return (
+    <BaseMap
+      label={t('map.label', {count: visibleNoticeCount})}
+      mapRef={mapRef}
+      camera={camera}
+      cameraDurationMs={isMotionReduced ? 0 : CAMERA_DURATION_MS}
+      isInteractive
+      isEmbedded={false}
+      overlays={[positionOverlay, markerOverlay, selectionOverlay]}
+      onViewportChange={nextViewport =>
+        handleViewportChange(nextViewport, markers.clusters.length > 0)
+      }
+      onStreetCheck={onStreetCheck}
+      onPress={(features, lngLat) => void handlePress(features, lngLat)}
+    />
+  );
+}
