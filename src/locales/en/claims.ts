@@ -11,7 +11,6 @@ export default {
     email: 'Work e-mail address',
     emailHint:
       'We’ll send a code to it. With Gmail or another free address, use a photo instead.',
-    usePhoto: 'Use a photo instead',
     photoHint:
       'A photo of you at the premises. Only moderators see it, and it’s deleted after the decision.',
     photoRequired: 'Add a photo of you at the premises.',

@@ -29,6 +29,12 @@ export default {
     title: 'My signs',
     options: 'Options for {{title}}',
     open: 'Open',
+    untitled: 'Sign without a title',
+    unsent: {
+      draft: 'Draft',
+      queued: 'Waiting to be sent',
+      stopped: 'Needs your attention',
+    },
     empty: 'No signs yet',
     emptyDescription: 'Spot a job sign in a window and snap it for 10 XP.',
   },

@@ -42,7 +42,6 @@ export default {
     address: 'You can’t sign in with this e-mail address for 30 days.',
     word: 'DELETE',
     label: 'Type {{word}} to confirm',
-    mismatch: 'Type the word {{word}} to continue.',
     submit: 'Delete my account',
     done: 'Your account is deleted.',
   },

@@ -14,7 +14,6 @@ export default {
     email: 'Céges e-mail-cím',
     emailHint:
       'Kódot küldünk rá. Ha Gmailt vagy más ingyenes címet használsz, küldj inkább fotót.',
-    usePhoto: 'Inkább fotót küldök',
     photoHint:
       'Egy fotó rólad az üzletben. Csak a moderátorok látják, és a döntés után töröljük.',
     photoRequired: 'Adj hozzá egy fotót magadról az üzletben.',

@@ -32,6 +32,12 @@ export default {
     title: 'Hirdetéseim',
     options: 'Lehetőségek: {{title}}',
     open: 'Megnyitás',
+    untitled: 'Cím nélküli hirdetés',
+    unsent: {
+      draft: 'Piszkozat',
+      queued: 'Küldésre vár',
+      stopped: 'Teendőd van vele',
+    },
     empty: 'Még nincs hirdetésed',
     emptyDescription:
       'Álláshirdetést látsz egy kirakatban? Fotózd le 10 XP-ért.',

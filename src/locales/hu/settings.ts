@@ -45,7 +45,6 @@ export default {
     address: 'Ezzel az e-mail-címmel 30 napig nem tudsz bejelentkezni.',
     word: 'TÖRLÉS',
     label: 'Megerősítésként írd be: {{word}}',
-    mismatch: 'A folytatáshoz írd be ezt a szót: {{word}}.',
     submit: 'Törlöm a fiókomat',
     done: 'A fiókodat töröltük.',
   },

@@ -14,7 +14,6 @@ export default {
     email: 'Firmowy adres e-mail',
     emailHint:
       'Wyślemy na niego kod. Jeśli masz Gmaila lub inny darmowy adres, wyślij zdjęcie.',
-    usePhoto: 'Wyślij zdjęcie',
     photoHint:
       'Twoje zdjęcie w lokalu. Zobaczą je tylko moderatorzy, a po decyzji je usuniemy.',
     photoRequired: 'Dodaj swoje zdjęcie w lokalu.',

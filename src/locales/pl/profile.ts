@@ -34,6 +34,12 @@ export default {
     title: 'Moje ogłoszenia',
     options: 'Opcje: {{title}}',
     open: 'Otwórz',
+    untitled: 'Ogłoszenie bez tytułu',
+    unsent: {
+      draft: 'Szkic',
+      queued: 'Czeka na wysłanie',
+      stopped: 'Wymaga Twojej uwagi',
+    },
     empty: 'Nie masz jeszcze ogłoszeń',
     emptyDescription:
       'Widzisz ogłoszenie w witrynie? Zrób zdjęcie i zdobądź 10 XP.',

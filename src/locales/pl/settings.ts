@@ -48,7 +48,6 @@ export default {
     address: 'Przez 30 dni nie zalogujesz się tym adresem e-mail.',
     word: 'USUŃ',
     label: 'Wpisz {{word}}, aby potwierdzić',
-    mismatch: 'Wpisz słowo {{word}}, aby kontynuować.',
     submit: 'Usuń moje konto',
     done: 'Twoje konto zostało usunięte.',
   },

@@ -1,0 +1,19 @@
+import type {ReactElement} from 'react';
+
+import {useProfile} from '@/hooks/useProfile';
+
+import SignedInEffects from './SignedInEffects';
+import {useAccountRefresh} from './useAccountRefresh';
+import {useNamePrompt} from './useNamePrompt';
+import {usePushNotifications} from './usePushNotifications';
+
+/** The account's work that belongs to no screen. */
+export default function AccountEffects(): ReactElement | null {
+  const {data: profile} = useProfile();
+  useAccountRefresh();
+  useNamePrompt();
+  usePushNotifications();
+  return profile ? (
+    <SignedInEffects key={profile.id} profile={profile} />
+  ) : null;
+}

@@ -1,0 +1,58 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {mergeClassNames} from '@/utils/mergeClassNames';
+
+import AppText from './AppText';
+import Touchable from './Touchable';
+
+interface SegmentedControlProps<Value extends string> {
+  role: 'tablist' | 'radiogroup';
+  label: string;
+  options: readonly Value[];
+  getOptionLabel: (option: Value) => string;
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export default function SegmentedControl<Value extends string>({
+  role,
+  label,
+  options,
+  getOptionLabel,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  return (
+    <View
+      role={role}
+      aria-label={label}
+      className="flex-row rounded-input bg-surface px-0.5">
+      {options.map(option => {
+        const isSelected = option === value;
+        return (
+          <Touchable
+            key={option}
+            {...(role === 'tablist'
+              ? {role: 'tab', 'aria-selected': isSelected}
+              : {role: 'radio', 'aria-checked': isSelected})}
+            onPress={() => onChange(option)}
+            className="min-h-11 flex-1 px-0.5 py-1">
+            <View
+              className={mergeClassNames(
+                'grow justify-center rounded-[9px] border border-transparent px-1',
+                isSelected && 'border-border bg-white',
+              )}>
+              <AppText
+                variant="label"
+                color={isSelected ? 'primary' : 'secondary'}
+                className="text-center">
+                {getOptionLabel(option)}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {listItems} from '@/api/paging';
+import ShieldIllustration from '@/assets/illustrations/shield.svg';
+import EmptyState from '@/components/EmptyState';
+import QueryList from '@/components/QueryList';
+import ScreenHeader from '@/components/ScreenHeader';
+import ScreenLayout from '@/components/ScreenLayout';
+
+import BlockedUserRow from './components/BlockedUserRow';
+import {useBlocks} from './useBlocks';
+
+export default function BlockedUsersScreen(): ReactElement {
+  const {t} = useTranslation();
+  const query = useBlocks();
+  return (
+    <ScreenLayout>
+      <ScreenHeader title={t('settings.blocked.title')} />
+      <QueryList
+        query={query}
+        items={listItems(query.data)}
+        getItemKey={block => block.blockedId}
+        renderItem={block => <BlockedUserRow block={block} />}
+        skeleton="avatar"
+        emptyState={
+          <EmptyState
+            illustration={ShieldIllustration}
+            title={t('settings.blocked.empty')}
+            description={t('settings.blocked.emptyDescription')}
+          />
+        }
+      />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,110 @@
+import {type ReactElement, useEffect, useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {hasErrorCode} from '@/api/errors';
+import CodeForm from '@/components/account/CodeForm';
+import {showSubmitError} from '@/components/form/showSubmitError';
+import SubmitBar from '@/components/form/SubmitBar';
+import {useFormResolver} from '@/components/form/useFormResolver';
+import ScreenHeader from '@/components/ScreenHeader';
+import ScreenLayout from '@/components/ScreenLayout';
+import {useBackButton} from '@/hooks/useBackButton';
+import {type SentCode, useEmailCode} from '@/hooks/useEmailCode';
+import {useNotice} from '@/hooks/useNotice';
+import DiscardChangesSheet from '@/modals/DiscardChangesSheet';
+import type {ScreenProps} from '@/navigation/types';
+import {showToast} from '@/utils/showToast';
+
+import {claimFormSchema, type ClaimValues} from './claimFormSchema';
+import ClaimFieldsSection from './sections/ClaimFieldsSection';
+import {useCreateClaim} from './useCreateClaim';
+
+export default function ClaimFormScreen({
+  navigation,
+  route,
+}: ScreenProps<'ClaimForm'>): ReactElement {
+  const {t} = useTranslation();
+  const {noticeId} = route.params;
+  const {data: notice} = useNotice(noticeId);
+  const claim = useCreateClaim(noticeId);
+  const emailCode = useEmailCode('claim');
+  const [sentCode, setSentCode] = useState<SentCode | null>(null);
+  const form = useForm<ClaimValues>({
+    resolver: useFormResolver(claimFormSchema),
+    defaultValues: {
+      businessName: notice?.businessName ?? '',
+      role: '',
+      proofType: 'email',
+      email: '',
+      photoUri: '',
+    },
+  });
+  const {errors, isDirty} = form.formState;
+  const closeCodeForm =
+    sentCode === null ? undefined : (): void => setSentCode(null);
+  useBackButton(closeCodeForm);
+
+  // An effect, so that DiscardChangesSheet has released the screen by then.
+  useEffect(() => {
+    if (claim.isSuccess) {
+      showToast(t('claims.form.sent'));
+      navigation.replace('MyClaims');
+    }
+  }, [claim.isSuccess, navigation, t]);
+
+  const showError = (error: unknown): void => showSubmitError(t, form, error);
+
+  const submitForm = form.handleSubmit(values =>
+    values.proofType === 'email'
+      ? emailCode.mutate(values.email, {
+          onSuccess: setSentCode,
+          onError: showError,
+        })
+      : claim.mutate(values, {onError: showError}),
+  );
+
+  async function submitCode(code: string): Promise<void> {
+    try {
+      await claim.mutateAsync({
+        ...claimFormSchema.parse(form.getValues()),
+        code,
+      });
+    } catch (error) {
+      if (!hasErrorCode(error, 'validationFailed')) {
+        throw error;
+      }
+      setSentCode(null);
+      showError(error);
+    }
+  }
+
+  return (
+    <ScreenLayout>
+      <ScreenHeader title={t('claims.form.title')} onBack={closeCodeForm} />
+      {sentCode === null ? (
+        <>
+          <ClaimFieldsSection control={form.control} notice={notice} />
+          <SubmitBar
+            label={t(
+              form.watch('proofType') === 'email'
+                ? 'auth.email.submit'
+                : 'claims.form.submit',
+            )}
+            error={errors.root?.message}
+            isLoading={emailCode.isPending || claim.isPending}
+            onPress={() => void submitForm()}
+          />
+        </>
+      ) : (
+        <CodeForm
+          purpose="claim"
+          sentCode={sentCode}
+          onSubmit={submitCode}
+          onChangeAddress={closeCodeForm}
+        />
+      )}
+      <DiscardChangesSheet hasChanges={isDirty && !claim.isSuccess} />
+    </ScreenLayout>
+  );
+}

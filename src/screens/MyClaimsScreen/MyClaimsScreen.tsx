@@ -1,0 +1,43 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {listItems} from '@/api/paging';
+import ClaimIllustration from '@/assets/illustrations/claim.svg';
+import EmptyState from '@/components/EmptyState';
+import QueryList from '@/components/QueryList';
+import ScreenHeader from '@/components/ScreenHeader';
+import ScreenLayout from '@/components/ScreenLayout';
+import type {ScreenProps} from '@/navigation/types';
+
+import ClaimCard from './components/ClaimCard';
+import {useMyClaims} from './useMyClaims';
+
+export default function MyClaimsScreen({
+  navigation,
+}: ScreenProps<'MyClaims'>): ReactElement {
+  const {t} = useTranslation();
+  const query = useMyClaims();
+  return (
+    <ScreenLayout>
+      <ScreenHeader title={t('claims.title')} />
+      <QueryList
+        query={query}
+        items={listItems(query.data)}
+        getItemKey={claim => claim.id}
+        renderItem={claim => <ClaimCard claim={claim} />}
+        skeleton="thumbnail"
+        emptyState={
+          <EmptyState
+            illustration={ClaimIllustration}
+            title={t('claims.empty.title')}
+            description={t('claims.empty.description')}
+            action={{
+              label: t('claims.empty.action'),
+              onPress: () => navigation.navigate('Search'),
+            }}
+          />
+        }
+      />
+    </ScreenLayout>
+  );
+}

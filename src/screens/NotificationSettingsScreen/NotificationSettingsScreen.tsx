@@ -1,0 +1,56 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
+
+import NotificationRadiusChips from '@/components/account/NotificationRadiusChips';
+import ProfileGate from '@/components/account/ProfileGate';
+import PushSettingsCard from '@/components/account/PushSettingsCard';
+import CityPicker from '@/components/CityPicker';
+import ScreenHeader from '@/components/ScreenHeader';
+import ScreenLayout from '@/components/ScreenLayout';
+import {useBackButton} from '@/hooks/useBackButton';
+
+import HomeSection from './sections/HomeSection';
+import {useSaveHome} from './useSaveHome';
+
+export default function NotificationSettingsScreen(): ReactElement {
+  const {t} = useTranslation();
+  const {mutate: saveHome} = useSaveHome();
+  const [isChoosingCity, setIsChoosingCity] = useState(false);
+  const closeCityPicker = (): void => setIsChoosingCity(false);
+  useBackButton(isChoosingCity ? closeCityPicker : undefined);
+
+  if (isChoosingCity) {
+    return (
+      <ScreenLayout>
+        <ScreenHeader
+          title={t('notifications.settings.home')}
+          onBack={closeCityPicker}
+        />
+        <CityPicker
+          onSelect={city => {
+            saveHome(city);
+            closeCityPicker();
+          }}
+        />
+      </ScreenLayout>
+    );
+  }
+  return (
+    <ScreenLayout>
+      <ScreenHeader title={t('notifications.settings.title')} />
+      <ProfileGate>
+        {profile => (
+          <ScrollView contentContainerClassName="gap-5 px-5 pb-6 pt-1">
+            <PushSettingsCard profile={profile} />
+            <NotificationRadiusChips profile={profile} />
+            <HomeSection
+              profile={profile}
+              onChooseCity={() => setIsChoosingCity(true)}
+            />
+          </ScrollView>
+        )}
+      </ProfileGate>
+    </ScreenLayout>
+  );
+}
