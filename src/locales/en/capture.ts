@@ -1,1 +1,35 @@
-export default {};
+export default {
+  guest: {
+    title: 'Spotted a hiring sign?',
+    description:
+      'Sign in, snap it, and people nearby will see the job within seconds.',
+  },
+  shutter: 'Take photo',
+  gallery: 'Pick from gallery',
+  flashOn: 'Turn flash on',
+  flashOff: 'Turn flash off',
+  frameHint: 'Fit the whole sign in the frame',
+  location: {
+    found: 'Location found',
+    approximate: 'Rough location',
+    searching: 'Finding location…',
+    missing: 'No location yet',
+    off: 'Turn on location',
+    blockedDescription:
+      'Allow location in your phone’s settings and we will place the pin for you. Until then, you can place it on the map yourself.',
+  },
+  permission: {
+    title: 'Allow the camera to snap signs',
+    description: 'Vitrina uses it only while this screen is open.',
+    action: 'Allow camera',
+  },
+  unavailable: {
+    title: 'The camera didn’t start',
+    description: 'You can take the photo with your phone’s own camera instead.',
+    action: 'Open phone camera',
+  },
+  error: {
+    camera: 'The photo couldn’t be saved. Check your free space and try again.',
+    gallery: 'We can’t open that file. Pick a JPEG, PNG, WebP or HEIC photo.',
+  },
+};

@@ -1,4 +1,40 @@
 import type en from '../en/capture';
 import type {Translation} from '../types';
 
-export default {} satisfies Translation<typeof en>;
+export default {
+  guest: {
+    title: 'Láttál egy álláshirdetést?',
+    description:
+      'Jelentkezz be, fotózd le, és a közelben keresők másodperceken belül látják.',
+  },
+  shutter: 'Fotó készítése',
+  gallery: 'Választás a galériából',
+  flashOn: 'Vaku bekapcsolása',
+  flashOff: 'Vaku kikapcsolása',
+  frameHint: 'Férjen bele az egész hirdetés',
+  location: {
+    found: 'Megvan a helyzeted',
+    approximate: 'Pontatlan helyzet',
+    searching: 'Helymeghatározás…',
+    missing: 'Még nincs GPS-jel',
+    off: 'Helyadatok bekapcsolása',
+    blockedDescription:
+      'Ha engedélyezed a telefon beállításaiban, magunktól megjelöljük a helyet. Addig te is megjelölheted a térképen.',
+  },
+  permission: {
+    title: 'A fotózáshoz kell a kamera',
+    description: 'A Vitrina csak ezen a képernyőn használja.',
+    action: 'Engedélyezem',
+  },
+  unavailable: {
+    title: 'A kamera nem indult el',
+    description: 'A telefon saját kamerájával is lefotózhatod a hirdetést.',
+    action: 'Kamera megnyitása',
+  },
+  error: {
+    camera:
+      'Nem sikerült menteni a fotót. Nézd meg, van-e szabad hely, és próbáld újra.',
+    gallery:
+      'Ezt a fájlt nem tudjuk megnyitni. Válassz JPEG, PNG, WebP vagy HEIC képet.',
+  },
+} satisfies Translation<typeof en>;

@@ -1,4 +1,40 @@
 import type en from '../en/capture';
 import type {PolishTranslation} from '../types';
 
-export default {} satisfies PolishTranslation<typeof en>;
+export default {
+  guest: {
+    title: 'Widzisz ogłoszenie o pracy?',
+    description:
+      'Zaloguj się i zrób zdjęcie, a osoby w okolicy zobaczą ofertę w kilka sekund.',
+  },
+  shutter: 'Zrób zdjęcie',
+  gallery: 'Wybierz z galerii',
+  flashOn: 'Włącz lampę błyskową',
+  flashOff: 'Wyłącz lampę błyskową',
+  frameHint: 'Zmieść całe ogłoszenie w kadrze',
+  location: {
+    found: 'Lokalizacja ustalona',
+    approximate: 'Przybliżona lokalizacja',
+    searching: 'Szukamy lokalizacji…',
+    missing: 'Brak sygnału GPS',
+    off: 'Włącz lokalizację',
+    blockedDescription:
+      'Zezwól na lokalizację w ustawieniach telefonu, a sami ustawimy pinezkę. Do tego czasu możesz wskazać miejsce na mapie.',
+  },
+  permission: {
+    title: 'Zezwól na dostęp do aparatu',
+    description: 'Vitrina używa go tylko na tym ekranie.',
+    action: 'Zezwól',
+  },
+  unavailable: {
+    title: 'Aparat się nie uruchomił',
+    description: 'Możesz zrobić zdjęcie systemowym aparatem telefonu.',
+    action: 'Otwórz aparat',
+  },
+  error: {
+    camera:
+      'Nie udało się zapisać zdjęcia. Sprawdź wolne miejsce i spróbuj ponownie.',
+    gallery:
+      'Nie możemy otworzyć tego pliku. Wybierz zdjęcie JPEG, PNG, WebP lub HEIC.',
+  },
+} satisfies PolishTranslation<typeof en>;

@@ -1,0 +1,62 @@
+import {useAtomValue} from 'jotai';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
+
+import ClosedIllustration from '@/assets/illustrations/closed.svg';
+import {userIdAtom} from '@/atoms/session';
+import EmptyState from '@/components/EmptyState';
+import ErrorState from '@/components/ErrorState';
+import ListSkeleton from '@/components/ListSkeleton';
+import ScreenHeader from '@/components/ScreenHeader';
+import ScreenLayout from '@/components/ScreenLayout';
+import {useNotice} from '@/hooks/useNotice';
+import type {ScreenProps} from '@/navigation/types';
+
+import EditForm from './sections/EditForm';
+
+export default function EditNoticeScreen({
+  route,
+  navigation,
+}: ScreenProps<'EditNotice'>): ReactElement {
+  const {t} = useTranslation();
+  const userId = useAtomValue(userIdAtom);
+  const {data: notice, error, refetch} = useNotice(route.params.noticeId);
+
+  function renderContent(): ReactElement {
+    if (notice && (notice.claimOwnerId ?? notice.posterId) === userId) {
+      return <EditForm notice={notice} />;
+    }
+    if (notice === undefined && error === null) {
+      return <ListSkeleton leading="photo" />;
+    }
+    return (
+      <ScrollView contentContainerClassName="grow">
+        {notice === undefined ? (
+          <ErrorState error={error} onRetry={() => void refetch()} />
+        ) : (
+          <EmptyState
+            illustration={ClosedIllustration}
+            title={t('review.edit.unavailable')}
+            description={t(
+              notice?.verified
+                ? 'errors.api.noticeVerified'
+                : 'errors.api.notFound',
+            )}
+            action={{
+              label: t('common.back'),
+              onPress: () => navigation.goBack(),
+            }}
+          />
+        )}
+      </ScrollView>
+    );
+  }
+
+  return (
+    <ScreenLayout>
+      <ScreenHeader title={t('review.edit.title')} />
+      {renderContent()}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,25 @@
+import {useAtomValue} from 'jotai';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import ScreenHeader from '@/components/ScreenHeader';
+import ScreenLayout from '@/components/ScreenLayout';
+import type {ScreenProps} from '@/navigation/types';
+import {draftsAtom} from '@/offline/outboxAtoms';
+
+import DraftForm from './sections/DraftForm';
+
+export default function ReviewScreen({
+  route,
+}: ScreenProps<'Review'>): ReactElement {
+  const {t} = useTranslation();
+  const draft = useAtomValue(draftsAtom).find(
+    ({id}) => id === route.params.draftId,
+  );
+  return (
+    <ScreenLayout>
+      <ScreenHeader title={t('review.title')} />
+      {draft && <DraftForm key={draft.id} draft={draft} />}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,129 @@
+import {
+  type NavigationAction,
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
+import {useStore} from 'jotai';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+
+import Badge from '@/components/Badge';
+import Button from '@/components/Button';
+import NoticeForm from '@/components/noticeForm/NoticeForm';
+import {SHARE_XP} from '@/constant/xp';
+import {
+  publishDraftAtom,
+  removeDraftAtom,
+  updateDraftAtom,
+} from '@/offline/drafts/draftAtoms';
+import {hasUserInput, listChangedFields} from '@/offline/drafts/draftRules';
+import {draftsAtom} from '@/offline/outboxAtoms';
+import type {Draft, ValidNoticeValues} from '@/offline/types';
+import {showToast} from '@/utils/showToast';
+
+import ContactCheckSheet from '../components/ContactCheckSheet';
+import LeaveSheet from '../components/LeaveSheet';
+import {useDraftForm} from '../useDraftForm';
+import PhotoHeader from './PhotoHeader';
+
+export default function DraftForm({draft}: {draft: Draft}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const store = useStore();
+  const form = useDraftForm(draft);
+  const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
+  const [isCheckingContacts, setIsCheckingContacts] = useState(false);
+
+  usePreventRemove(true, ({data}) => {
+    if (store.get(draftsAtom).some(({id}) => id === draft.id)) {
+      Keyboard.dismiss();
+      setHeldAction(data.action);
+    } else {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  const leaveScreen = (): void => {
+    setHeldAction(null);
+    if (heldAction !== null) {
+      navigation.dispatch(heldAction);
+    }
+  };
+
+  const publishDraft = (values: ValidNoticeValues): void => {
+    store.set(publishDraftAtom, draft.id, values);
+    navigation.dispatch(
+      StackActions.replace('PublishResult', {actionId: draft.id}),
+    );
+  };
+
+  const submitForm = form.handleSubmit(values => {
+    Keyboard.dismiss();
+    const {phones, emails} = values;
+    if (draft.hasUnseenContacts && phones.length + emails.length > 0) {
+      setIsCheckingContacts(true);
+    } else {
+      publishDraft(values);
+    }
+  });
+
+  const retakePhoto = (): void => {
+    if (!hasUserInput(draft)) {
+      store.set(removeDraftAtom, draft.id);
+    }
+    navigation.dispatch(StackActions.popTo('Main', {screen: 'Capture'}));
+  };
+
+  const isPinMoved = listChangedFields(
+    draft.appliedSuggestion,
+    draft.values,
+  ).includes('position');
+
+  return (
+    <>
+      <NoticeForm
+        control={form.control}
+        isPositionUncertain={draft.isPositionUncertain && !isPinMoved}
+        header={<PhotoHeader draft={draft} onRetake={retakePhoto} />}
+        footer={
+          <Button
+            label={t('review.publish')}
+            accessory={
+              <Badge
+                tone="accent"
+                label={t('common.xpGain', {points: SHARE_XP})}
+              />
+            }
+            onPress={() => void submitForm()}
+          />
+        }
+      />
+      <LeaveSheet
+        isVisible={heldAction !== null}
+        onClose={() => setHeldAction(null)}
+        onKeep={() => {
+          store.set(updateDraftAtom, draft.id, () => ({isOpen: false}));
+          showToast(t('review.leave.saved'));
+          leaveScreen();
+        }}
+        onDiscard={() => {
+          store.set(removeDraftAtom, draft.id);
+          leaveScreen();
+        }}
+      />
+      <ContactCheckSheet
+        isVisible={isCheckingContacts}
+        draft={draft}
+        onClose={() => {
+          store.set(updateDraftAtom, draft.id, () => ({
+            hasUnseenContacts: false,
+          }));
+          setIsCheckingContacts(false);
+        }}
+        onConfirm={() => void form.handleSubmit(publishDraft)()}
+      />
+    </>
+  );
+}
