@@ -1,6 +1,5 @@
 const path = require('node:path');
 
-const HtmlWebpackPlugin = require('html-webpack-plugin');
 const webpack = require('webpack');
 
 const {createMapStaticEntries} = require('./mapStaticEntries');
@@ -74,7 +73,6 @@ module.exports = (_environment, {mode = 'development'}) => ({
     ],
   },
   plugins: [
-    new HtmlWebpackPlugin({template: 'dev/index.html'}),
     new webpack.DefinePlugin({
       __DEV__: JSON.stringify(mode === 'development'),
       API_URL: JSON.stringify(`http://localhost:${process.env.PORT}`),
@@ -83,8 +81,7 @@ module.exports = (_environment, {mode = 'development'}) => ({
   devServer: {
     host: 'localhost',
     port: process.env.PREVIEW_PORT,
-    static: createMapStaticEntries(),
-    historyApiFallback: true,
+    static: [path.join(__dirname, 'public'), ...createMapStaticEntries()],
     client: {overlay: false},
   },
 });
