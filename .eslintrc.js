@@ -81,6 +81,29 @@ module.exports = {
       },
     },
     {
+      files: ['dev/adapters/**', 'test/support/**'],
+      // A synchronous stand-in for an async interface must reject, not throw.
+      rules: {'@typescript-eslint/require-await': 'off'},
+    },
+    {
+      files: ['scripts/native/checks/**'],
+      rules: {
+        '@typescript-eslint/no-floating-promises': [
+          'error',
+          {
+            allowForKnownSafeCalls: [
+              {from: 'package', package: 'node:test', name: ['describe', 'it']},
+            ],
+          },
+        ],
+      },
+    },
+    {
+      files: ['e2e/**'],
+      // Playwright reads a fixture's dependencies from its destructuring pattern.
+      rules: {'no-empty-pattern': 'off'},
+    },
+    {
       files: ['*.test.*'],
       // Jest matchers take methods without calling them.
       rules: {'@typescript-eslint/unbound-method': 'off'},

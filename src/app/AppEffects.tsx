@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import AccountEffects from '@/account/AccountEffects';
 import {useOriginTracking} from '@/hooks/useOriginTracking';
 import {useDeepLinks} from '@/navigation/useDeepLinks';
-import {useQueueRunner} from '@/offline/useQueueRunner';
+import OutboxEffects from '@/offline/OutboxEffects';
 import {useRealtimeConnection} from '@/realtime/useRealtimeConnection';
 
 import {useAccountCacheReset} from './useAccountCacheReset';
@@ -13,7 +13,11 @@ export default function AppEffects(): ReactElement {
   useAccountCacheReset();
   useDeepLinks();
   useOriginTracking();
-  useQueueRunner();
   useRealtimeConnection();
-  return <AccountEffects />;
+  return (
+    <>
+      <AccountEffects />
+      <OutboxEffects />
+    </>
+  );
 }
