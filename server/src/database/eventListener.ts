@@ -21,15 +21,21 @@ export async function listenForEvents(
   let isStopped = false;
   let reconnection = Promise.resolve();
 
+  function forwardEvent({payload = ''}: pg.Notification): void {
+    try {
+      handlers.onEvent(payload);
+    } catch (error) {
+      // Any database role can send a NOTIFY, and an exception here would end the process.
+      logger.warn({error}, 'A malformed event was ignored');
+    }
+  }
+
   async function connect(): Promise<pg.Client> {
     const newClient = new pg.Client({...CONNECTION_OPTIONS, connectionString});
     newClient.on('error', error =>
       logger.warn({error}, 'The LISTEN connection failed'),
     );
-    newClient.on(
-      'notification',
-      ({payload}) => payload && handlers.onEvent(payload),
-    );
+    newClient.on('notification', forwardEvent);
     try {
       await newClient.connect();
       await newClient.query(`LISTEN ${EVENT_CHANNEL}`);

@@ -19,7 +19,11 @@ import {
 import type {OcrRequest, OcrResult} from './schemas.js';
 
 const CACHE_LIFETIME_MS = DAY_MS;
-const FAILURE_RETRY_SECONDS = 5;
+const RETRY_AFTER_SECONDS = 5;
+// Refusing here spares the decoding of photos that the recognizer's queue would refuse next.
+export const MAX_CONCURRENT_REQUESTS = 6;
+
+let activeRequestCount = 0;
 
 /** Returns the cached lines of the photo, or recognizes and caches them. `loadJpeg` runs only on a cache miss. */
 export async function getRecognizedLines(
@@ -39,7 +43,7 @@ export async function getRecognizedLines(
         'ocrUnavailable',
         cause instanceof InferenceSaturatedError
           ? {retryAfterSeconds: cause.retryAfterSeconds}
-          : {retryAfterSeconds: FAILURE_RETRY_SECONDS, cause},
+          : {retryAfterSeconds: RETRY_AFTER_SECONDS, cause},
       );
     });
   await saveRecognizedLines(
@@ -56,12 +60,22 @@ export async function recognizeSign(
   userId: string,
   {photo, ...locale}: OcrRequest,
 ): Promise<OcrResult> {
-  await consumeRateLimit(dependencies, 'recognitionsPerUser', userId);
-  const lines = await getRecognizedLines(
-    dependencies,
-    {userId, photoHash: await computeContentHash(photo)},
-    () => preparePhoto(photo),
-    {priority: 'interactive', languageHint: getLanguageHint(locale)},
-  );
-  return extractOcrResult(lines, locale);
+  if (activeRequestCount >= MAX_CONCURRENT_REQUESTS) {
+    throw new ApiError('ocrUnavailable', {
+      retryAfterSeconds: RETRY_AFTER_SECONDS,
+    });
+  }
+  activeRequestCount += 1;
+  try {
+    await consumeRateLimit(dependencies, 'recognitionsPerUser', userId);
+    const lines = await getRecognizedLines(
+      dependencies,
+      {userId, photoHash: await computeContentHash(photo)},
+      () => preparePhoto(photo),
+      {priority: 'interactive', languageHint: getLanguageHint(locale)},
+    );
+    return extractOcrResult(lines, locale);
+  } finally {
+    activeRequestCount -= 1;
+  }
 }

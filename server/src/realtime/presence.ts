@@ -24,8 +24,12 @@ export async function renewPresences(
   const validSocketIds = new Set(
     await upsertPresences(pool, presences, 2 * HEARTBEAT_INTERVAL_MS),
   );
-  for (const {connection, socketId} of presences) {
-    if (!validSocketIds.has(socketId)) {
+  for (const {connection, socketId, sessionId} of presences) {
+    // The client can have subscribed with another token during the query.
+    if (
+      !validSocketIds.has(socketId) &&
+      connection.user?.sessionId === sessionId
+    ) {
       connection.refuse(new ApiError('invalidToken'));
     }
   }
