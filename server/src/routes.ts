@@ -10,6 +10,7 @@ import {noticeRoutes} from './notices/routes.js';
 import {notificationRoutes} from './notifications/routes.js';
 import {ocrRoutes} from './ocr/routes.js';
 import {profileRoutes} from './profiles/routes.js';
+import {shareRoutes} from './share/routes.js';
 import {voteRoutes} from './votes/routes.js';
 
 /** Express tries these in order, so the most requested come first. */
@@ -25,5 +26,6 @@ export const ROUTES: Route[] = [
   ...ocrRoutes,
   ...authRoutes,
   ...blockRoutes,
+  ...shareRoutes,
   ...healthRoutes,
 ];
