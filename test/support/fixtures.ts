@@ -1,4 +1,5 @@
 import type {Notice, Profile} from '@/api/generated/api';
+import type {ValidNoticeValues} from '@/offline/types';
 
 export const BUDAPEST = {lat: 47.5009, lng: 19.0593};
 
@@ -62,6 +63,21 @@ export function buildNotice(overrides: Partial<Notice> = {}): Notice {
     lastConfirmedAt: now,
     createdAt: now,
     expiresAt: null,
+    ...overrides,
+  };
+}
+
+export function buildNoticeValues(
+  overrides: Partial<ValidNoticeValues> = {},
+): ValidNoticeValues {
+  return {
+    title: 'Barista wanted',
+    body: '',
+    businessName: '',
+    category: 'hospitality',
+    phones: [],
+    emails: [],
+    position: BUDAPEST,
     ...overrides,
   };
 }
