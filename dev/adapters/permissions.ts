@@ -1,4 +1,8 @@
-import type {PermissionsAdapter} from '@/adapters/types';
+import type {
+  PermissionName,
+  PermissionsAdapter,
+  PermissionStatus,
+} from '@/adapters/types';
 
 import {
   getSettings,
@@ -9,6 +13,16 @@ import {
 
 function serializePermissions(): string {
   return JSON.stringify(getSettings().permissions);
+}
+
+export async function requestPermission(
+  name: PermissionName,
+): Promise<PermissionStatus> {
+  const {permissions, promptAnswers} = getSettings();
+  if (permissions[name] === 'requestable') {
+    updateSettings({permissions: {[name]: promptAnswers[name]}});
+  }
+  return getSettings().permissions[name];
 }
 
 export function createBrowserPermissions(): PermissionsAdapter {
@@ -25,13 +39,7 @@ export function createBrowserPermissions(): PermissionsAdapter {
 
   return {
     check: async name => getSettings().permissions[name],
-    async request(name) {
-      const {permissions, promptAnswers} = getSettings();
-      if (permissions[name] === 'requestable') {
-        updateSettings({permissions: {[name]: promptAnswers[name]}});
-      }
-      return getSettings().permissions[name];
-    },
+    request: requestPermission,
     openSettings: async () => recordEvent({type: 'openSettings'}),
   };
 }

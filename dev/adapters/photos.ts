@@ -2,6 +2,7 @@ import type {LocalPhoto, PhotoAdapter} from '@/adapters/types';
 
 import {getSettings} from '../device/deviceStore';
 import {photographScene} from './cameraScene';
+import {requestPermission} from './permissions';
 import {createLocalPhoto, readPhotoBlob} from './photoBlobs';
 
 const JPEG_QUALITY = 0.85;
@@ -26,7 +27,11 @@ async function isHeic(blob: Blob): Promise<boolean> {
 
 export const browserPhotos: PhotoAdapter = {
   pickFromGallery: chooseImageFile,
-  takeWithSystemCamera() {
+  async takeWithSystemCamera() {
+    const status = await requestPermission('camera');
+    if (status !== 'granted') {
+      throw new Error(`The camera permission is ${status}`);
+    }
     const {cameraScene} = getSettings();
     return cameraScene === 'unavailable'
       ? chooseImageFile()
