@@ -8,6 +8,7 @@ import * as health from './health/schemas.js';
 import type {RouteDefinition} from './http/routeDefinition.js';
 import * as leaderboard from './leaderboard/schemas.js';
 import * as map from './map/schemas.js';
+import * as moderation from './moderation/schemas.js';
 import * as notices from './notices/schemas.js';
 import * as notifications from './notifications/schemas.js';
 import * as ocr from './ocr/schemas.js';
@@ -55,4 +56,5 @@ export const ROUTE_DEFINITIONS: RouteDefinition[] = [
   claims.createClaimRoute,
   claims.listMyClaimsRoute,
   claims.markNoticeFilledRoute,
+  moderation.getReviewPhotoRoute,
 ];

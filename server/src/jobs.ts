@@ -1,14 +1,18 @@
 import type {TaskList} from 'graphile-worker';
+import {purgeAccount} from './accountDeletion/jobs.js';
+import {applyClaimDecisions} from './claims/jobs.js';
 import {
   type JobName,
   type JobPayloads,
   unlockAbandonedJobs,
 } from './database/jobQueue.js';
 import type {Dependencies} from './dependencies.js';
-import {moderateNotice} from './moderation/jobs.js';
+import {applyPhotoDecision, moderateNotice} from './moderation/jobs.js';
+import {refreshReviewLinks} from './moderation/reviewLinks.js';
 import {expireNotices} from './notices/jobs.js';
 import {notifyNearbyUsers, sendPush} from './notifications/jobs.js';
 import {deleteMediaFiles} from './photos/storage.js';
+import {applyReportDecisions} from './reports/jobs.js';
 
 type JobHandlers = {
   [Name in JobName]: (
@@ -18,10 +22,15 @@ type JobHandlers = {
 };
 
 const JOB_HANDLERS: JobHandlers = {
+  applyClaimDecisions,
+  applyPhotoDecision,
+  applyReportDecisions,
   deleteMediaFiles,
   expireNotices,
   moderateNotice,
   notifyNearbyUsers,
+  purgeAccount,
+  refreshReviewLinks,
   sendPush,
   unlockAbandonedJobs: ({pool}) => unlockAbandonedJobs(pool),
 };
@@ -29,6 +38,7 @@ const JOB_HANDLERS: JobHandlers = {
 /** In UTC. The next run replaces a failed one, hence max=1. */
 export const CRONTAB = `
 * * * * * expireNotices ?max=1
+*/10 * * * * refreshReviewLinks ?max=1
 * * * * * unlockAbandonedJobs ?max=1&priority=-1
 `;
 

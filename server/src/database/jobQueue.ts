@@ -2,10 +2,18 @@ import type {Database} from './queries.js';
 
 /** Every job and its payload. A job can run more than once, so each handler is idempotent. */
 export interface JobPayloads {
+  applyClaimDecisions: {noticeId: string};
+  applyPhotoDecision: {noticeId: string};
+  applyReportDecisions: {
+    targetType: 'notice' | 'comment' | 'user';
+    targetId: string;
+  };
   deleteMediaFiles: {keys: string[]};
   expireNotices: object;
   moderateNotice: {noticeId: string};
   notifyNearbyUsers: {noticeId: string};
+  purgeAccount: {userId: string};
+  refreshReviewLinks: object;
   sendPush: {notificationId: string};
   unlockAbandonedJobs: object;
 }

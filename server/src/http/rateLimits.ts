@@ -1,4 +1,6 @@
 import {RateLimiterPostgres, RateLimiterRes} from 'rate-limiter-flexible';
+import type {Settings} from '../configuration.js';
+import type {Database} from '../database/queries.js';
 import type {Dependencies} from '../dependencies.js';
 import {computeKeyedHash} from '../utils/hashes.js';
 import {ApiError} from './errors.js';
@@ -14,6 +16,9 @@ export const RATE_LIMITS = {
   passwordFailuresPerAddress: {points: 20, duration: DAY_SECONDS},
   passwordChangesPerUser: {points: 20, duration: HOUR_SECONDS},
   recognitionsPerUser: {points: 300, duration: HOUR_SECONDS},
+  reportsPerUser: {points: 100, duration: DAY_SECONDS},
+  claimCodesPerUser: {points: 20, duration: DAY_SECONDS},
+  claimsPerUser: {points: 50, duration: DAY_SECONDS},
   uploadsPerUser: {points: 300, duration: HOUR_SECONDS},
 };
 
@@ -24,6 +29,10 @@ export interface ConsumedPoint {
   refund(): Promise<void>;
 }
 
+function getKey({authSecret}: Settings, name: string, subject: string): string {
+  return `${name}:${computeKeyedHash(authSecret, name, subject)}`;
+}
+
 /** Counts one event for `subject` across all server processes, or throws rateLimited. */
 export async function consumeRateLimit(
   {pool, settings}: Dependencies,
@@ -32,14 +41,14 @@ export async function consumeRateLimit(
 ): Promise<ConsumedPoint> {
   const limiter = new RateLimiterPostgres({
     ...RATE_LIMITS[name],
-    keyPrefix: name,
+    keyPrefix: '',
     storeClient: pool,
     storeType: 'pool',
     tableName: 'rate_limits',
     tableCreated: true,
     clearExpiredByTimeout: false,
   });
-  const key = computeKeyedHash(settings.authSecret, name, subject);
+  const key = getKey(settings, name, subject);
   try {
     await limiter.consume(key);
   } catch (error) {
@@ -55,4 +64,15 @@ export async function consumeRateLimit(
       await limiter.reward(key);
     },
   };
+}
+
+export async function clearRateLimits(
+  database: Database,
+  settings: Settings,
+  subjects: string[],
+): Promise<void> {
+  const keys = Object.keys(RATE_LIMITS).flatMap(name =>
+    subjects.map(subject => getKey(settings, name, subject)),
+  );
+  await database.query('DELETE FROM rate_limits WHERE key = ANY($1)', [keys]);
 }

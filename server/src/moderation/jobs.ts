@@ -12,6 +12,7 @@ import {
   rejectNotice,
 } from '../notices/transitions.js';
 import {addMilliseconds, MINUTE_MS} from '../utils/time.js';
+import {findModeratorDecision} from './repository.js';
 import {checkNotice, type Verdict} from './service.js';
 
 const RETRY_PERIOD_MS = 10 * MINUTE_MS;
@@ -69,5 +70,22 @@ export async function moderateNotice(
     if (isAwaitingCheck(lockedNotice)) {
       await applyOutcome(transaction, lockedNotice, outcome, clock.now());
     }
+  });
+}
+
+/** Applies a moderator's decision on a flagged notice. */
+export function applyPhotoDecision(
+  {pool, clock}: Dependencies,
+  {noticeId}: JobPayloads['applyPhotoDecision'],
+): Promise<void> {
+  return runTransaction(pool, async transaction => {
+    const notice = await lockNotice(transaction, noticeId);
+    const decision = await findModeratorDecision(transaction, noticeId);
+    if (notice && decision === 'Approved') {
+      await activateNotice(transaction, notice, clock.now());
+    } else if (notice && decision === 'Rejected') {
+      await rejectNotice(transaction, notice, 'moderatorDecision', clock.now());
+    }
+    await enqueueJob(transaction, 'refreshReviewLinks', {});
   });
 }

@@ -1,26 +1,44 @@
-import {type NoticeEvent, publishEvent} from '../database/events.js';
+import {
+  type NoticeEvent,
+  publishEvent,
+  publishEvents,
+} from '../database/events.js';
 import type {Transaction} from '../database/queries.js';
-import type {NoticeRecord} from './repository.js';
+import {findPublicNoticesByPoster, type NoticeRecord} from './repository.js';
 import {isPublicStatus} from './serialization.js';
 
-/** `notice` carries the position and status that decide who hears of it: pass its public side of a transition. */
-export function publishNoticeEvent(
-  transaction: Transaction,
+function createEvent(
   type: NoticeEvent['type'],
-  {
-    id,
-    posterId,
-    lat,
-    lng,
-    status,
-  }: Pick<NoticeRecord, 'id' | 'posterId' | 'lat' | 'lng' | 'status'>,
-): Promise<void> {
-  return publishEvent(transaction, {
+  {id, posterId, lat, lng, status}: NoticeRecord,
+): NoticeEvent {
+  return {
     type,
     noticeId: id,
     posterId,
     lat,
     lng,
     isBroadcast: isPublicStatus(status),
-  });
+  };
+}
+
+/** The position and status of `notice` decide who hears of it, so for a transition pass its public side. */
+export function publishNoticeEvent(
+  transaction: Transaction,
+  type: NoticeEvent['type'],
+  notice: NoticeRecord,
+): Promise<void> {
+  return publishEvent(transaction, createEvent(type, notice));
+}
+
+/** For a change to an account that hides or shows all of its notices. */
+export async function publishPosterEvents(
+  transaction: Transaction,
+  type: NoticeEvent['type'],
+  posterId: string,
+): Promise<void> {
+  const notices = await findPublicNoticesByPoster(transaction, posterId);
+  await publishEvents(
+    transaction,
+    notices.map(notice => createEvent(type, notice)),
+  );
 }

@@ -18,3 +18,8 @@ export function createNoticeFilter(
     categories: categories?.length ? categories : CATEGORIES,
   };
 }
+
+/** Returns the SQL of the array of users whom the viewer blocks. A scan tests it without a join. */
+export function buildBlockedIds(viewerId: string): string {
+  return `ARRAY(SELECT blocked_id FROM blocks WHERE blocker_id = ${viewerId})`;
+}

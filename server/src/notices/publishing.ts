@@ -10,7 +10,7 @@ import {ApiError} from '../http/errors.js';
 import {consumeRateLimit} from '../http/rateLimits.js';
 import {getCurrencyCode} from '../ocr/photoLocale.js';
 import {createThumbnail, preparePhoto} from '../photos/preparePhoto.js';
-import {storePhoto} from '../photos/storage.js';
+import {discardPhotosOnRefusal, storePhoto} from '../photos/storage.js';
 import {consumeDailyLimit} from '../profiles/dailyLimits.js';
 import {lockCallerProfile} from '../profiles/service.js';
 import {computeContentHash} from '../utils/hashes.js';
@@ -116,37 +116,36 @@ export async function publishNotice(
   const content = createContent(input);
   await consumeRateLimit(dependencies, 'uploadsPerUser', userId);
   const photo = await storeUpload(dependencies, input.photo);
-  const discardPhoto = (): Promise<void> =>
-    enqueueJob(pool, 'deleteMediaFiles', {
-      keys: [photo.photoKey, photo.thumbKey],
-    });
+  const keys = [photo.photoKey, photo.thumbKey];
 
   const now = clock.now();
   const performedAt = resolvePerformedAt(input.performedAt, now);
   let isInserted = false;
-  const notice = await runTransaction(pool, transaction =>
-    runOncePerKey(transaction, request, now, async () => {
-      const noticeId = await insertPendingNotice(
-        transaction,
-        request,
-        {...content, ...photo, performedAt},
-        now,
-      );
-      isInserted = true;
-      return {
-        noticeId,
-        response: await getNotice(dependencies, userId, noticeId, transaction),
-      };
-    }),
-  ).catch(async (error: unknown) => {
-    // After any other error the commit may have succeeded, so the files are left to orphan cleanup.
-    if (error instanceof ApiError) {
-      await discardPhoto();
-    }
-    throw error;
-  });
+  const notice = await discardPhotosOnRefusal(dependencies, keys, () =>
+    runTransaction(pool, transaction =>
+      runOncePerKey(transaction, request, now, async () => {
+        const noticeId = await insertPendingNotice(
+          transaction,
+          request,
+          {...content, ...photo, performedAt},
+          now,
+        );
+        isInserted = true;
+        return {
+          noticeId,
+          response: await getNotice(
+            dependencies,
+            userId,
+            noticeId,
+            transaction,
+          ),
+        };
+      }),
+    ),
+  );
+  // A concurrent attempt with the same key has won.
   if (!isInserted) {
-    await discardPhoto();
+    await enqueueJob(pool, 'deleteMediaFiles', {keys});
   }
   return notice;
 }

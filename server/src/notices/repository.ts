@@ -82,12 +82,14 @@ export function buildNoticeColumns(viewerId: string): string {
     (SELECT value FROM votes WHERE notice_id = notice.id AND user_id = ${viewerId}) AS "myVote"`;
 }
 
+const IS_PUBLIC = `notice.status IN ('Active', 'Filled', 'Expired')`;
+
 /** The viewer is $1. */
 const SELECT_VISIBLE = `SELECT ${buildNoticeColumns(
   '$1',
 )} FROM ${NOTICES_WITH_POSTERS}
   WHERE ${buildAuthorVisibility('poster', '$1')} AND (
-    notice.status IN ('Active', 'Filled', 'Expired')
+    ${IS_PUBLIC}
     OR notice.status <> 'Deleted' AND $1 IN (notice.poster_id, notice.claim_owner_id)
   )`;
 
@@ -154,6 +156,17 @@ export function findNotice(
     database,
     `SELECT ${RECORD_COLUMNS} FROM notices notice WHERE id = $1 AND status <> 'Deleted'`,
     [noticeId],
+  );
+}
+
+export function findPublicNoticesByPoster(
+  database: Database,
+  posterId: string,
+): Promise<NoticeRecord[]> {
+  return queryRows(
+    database,
+    `SELECT ${RECORD_COLUMNS} FROM notices notice WHERE poster_id = $1 AND ${IS_PUBLIC}`,
+    [posterId],
   );
 }
 

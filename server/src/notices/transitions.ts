@@ -33,13 +33,15 @@ export function isOpenForVotes(notice: NoticeRecord, now: Date): boolean {
   return notice.status === 'Active' && !isOverdue(notice, now);
 }
 
-async function deletePhotos(
+/** Deletes the photos and rejects the Pending claims. */
+async function enqueueCleanup(
   transaction: Transaction,
-  {photoKey, thumbKey}: NoticeRecord,
+  {id, photoKey, thumbKey}: NoticeRecord,
 ): Promise<void> {
   await enqueueJob(transaction, 'deleteMediaFiles', {
     keys: [photoKey, thumbKey].filter(key => key !== null),
   });
+  await enqueueJob(transaction, 'applyClaimDecisions', {noticeId: id});
 }
 
 /** Pending → Active. */
@@ -93,6 +95,7 @@ export async function flagNotice(
     return;
   }
   await saveFlag(transaction, notice.id, reason, now);
+  await enqueueJob(transaction, 'refreshReviewLinks', {});
   await publishNoticeEvent(transaction, 'notice.updated', notice);
   await createNotification(
     transaction,
@@ -112,7 +115,7 @@ export async function rejectNotice(
     return;
   }
   await saveRejection(transaction, notice.id, reason);
-  await deletePhotos(transaction, notice);
+  await enqueueCleanup(transaction, notice);
   await publishNoticeEvent(transaction, 'notice.updated', notice);
   await reverseShareXp(transaction, notice.posterId, notice.id, now);
   await createNotification(
@@ -216,7 +219,7 @@ export async function removeNotice(
   now: Date,
 ): Promise<void> {
   await eraseNotice(transaction, notice.id);
-  await deletePhotos(transaction, notice);
+  await enqueueCleanup(transaction, notice);
   await publishNoticeEvent(transaction, 'notice.updated', notice);
   await reverseShareXp(transaction, notice.posterId, notice.id, now);
 }

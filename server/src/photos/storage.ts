@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {enqueueJob} from '../database/jobQueue.js';
 import type {Dependencies} from '../dependencies.js';
 import {ApiError} from '../http/errors.js';
 
@@ -12,6 +13,22 @@ export async function storePhoto(
     throw new ApiError('serviceUnavailable', {cause});
   });
   return key;
+}
+
+/** Deletes the files if `write` refuses the request. After any other error its commit may have succeeded, so they stay. */
+export async function discardPhotosOnRefusal<Result>(
+  {pool}: Dependencies,
+  keys: string[],
+  write: () => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await write();
+  } catch (error) {
+    if (error instanceof ApiError) {
+      await enqueueJob(pool, 'deleteMediaFiles', {keys});
+    }
+    throw error;
+  }
 }
 
 export async function deleteMediaFiles(

@@ -18,6 +18,7 @@ const newReportSchema = z
   })
   .meta({id: 'NewReport'});
 export type NewReport = z.infer<typeof newReportSchema>;
+export type ReportTarget = Pick<NewReport, 'targetType' | 'targetId'>;
 
 const reportSchema = z
   .object({
