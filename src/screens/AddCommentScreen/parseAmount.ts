@@ -3,7 +3,7 @@ import type {Language} from '@/locales/languages';
 const GROUP_SEPARATORS: Record<Language, string> = {en: ',', hu: '.', pl: '.'};
 
 /** A unit before or after the number, as in `£12`, `2400 Ft` or `2400,-`. */
-const AFFIXES = /^[£€$]|(?:[a-zł]{2,3}\.?|[£€$]|[.,]-)$/gi;
+const AFFIXES = /^[£€$]|(?:ft|huf|zł|zl|pln|eur|gbp|[£€$]|[.,]-)$/gi;
 
 /**
  * Reads an amount of money as `language` writes it, or returns null. Either

@@ -26,7 +26,7 @@ export default function OnboardingScreen(): ReactElement {
   const [step, setStep] = useState<Step>({name: 'slides'});
 
   const showPreviousStep = (): void =>
-    setStep({name: step.name === 'city' ? 'location' : 'slides'});
+    setStep(step.name === 'city' ? {name: 'location'} : {name: 'slides'});
   useBackButton(step.name === 'slides' ? undefined : showPreviousStep);
 
   return (

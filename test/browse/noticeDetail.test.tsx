@@ -1,0 +1,269 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+
+import type {Comment, Notice, Profile} from '@/api/generated/api';
+
+import {buildNotice, buildProfile} from '../support/fixtures';
+import {createTestApp, renderApp, type TestApp} from '../support/renderApp';
+import {
+  acceptSocket,
+  findCard,
+  pressControl,
+  sendMessage,
+  serveNotices,
+} from './browseSteps';
+
+const profile = buildProfile();
+const notice = buildNotice();
+const VOTE_URL = `/notices/${notice.id}/vote`;
+const COMMENTS_URL = `/notices/${notice.id}/comments`;
+
+function buildComment(text: string): Comment {
+  return {
+    id: text,
+    noticeId: notice.id,
+    authorId: 'author',
+    author: {id: 'author', displayName: 'Réka', rank: 'Scout'},
+    kind: 'tip',
+    text,
+    salaryAmount: null,
+    salaryPeriod: null,
+    currency: null,
+    createdAt: notice.createdAt,
+  };
+}
+
+interface OpenOptions {
+  user?: Profile;
+  overrides?: Partial<Notice>;
+  prepare?: (app: TestApp) => void;
+}
+
+async function openNotice({
+  user,
+  overrides,
+  prepare,
+}: OpenOptions = {}): Promise<TestApp> {
+  const app = await createTestApp({
+    profile: user,
+    device: {initialUrl: `vitrina://n/${notice.id}`},
+  });
+  serveNotices(app, [{...notice, ...overrides}]);
+  prepare?.(app);
+  renderApp(app);
+  await screen.findByLabelText('More options');
+  return app;
+}
+
+const listSentBodies = (requests: {data?: unknown}[]): unknown[] =>
+  requests.map(({data}): unknown => JSON.parse(String(data)));
+
+describe('opening', () => {
+  test('shows the list’s copy before the server answers', async () => {
+    const app = await createTestApp();
+    serveNotices(app, [notice]);
+    app.server
+      .onGet(`/notices/${notice.id}`)
+      .reply(() => new Promise(() => undefined));
+    renderApp(app);
+
+    fireEvent.press(await findCard(notice.title));
+
+    expect(await screen.findByText(notice.body)).toBeVisible();
+  });
+
+  test('a removal while it is open says so', async () => {
+    const socket = await acceptSocket(await openNotice());
+
+    sendMessage(socket, {
+      type: 'notice.updated',
+      noticeId: notice.id,
+      status: null,
+      notice: null,
+    });
+
+    expect(
+      await screen.findByText('This sign is no longer available'),
+    ).toBeVisible();
+  });
+
+  test('subscribes to the notice with the session token', async () => {
+    const socket = await acceptSocket(await openNotice({user: profile}));
+
+    expect(socket.sentMessages.at(-1)).toMatchObject({
+      noticeIds: [notice.id],
+      token: 'token',
+    });
+  });
+});
+
+describe('contacts', () => {
+  test('Call asks which of several numbers to dial', async () => {
+    const {adapters} = await openNotice({
+      overrides: {phones: ['+36301234567', '+48501234567']},
+    });
+
+    await pressControl('Call');
+    await pressControl('+48 501 234 567');
+
+    expect(adapters.device.openedUrls).toEqual(['tel:+48501234567']);
+  });
+
+  test('a device without a dialler says so', async () => {
+    const {adapters} = await openNotice();
+    adapters.device.canOpenUrls = false;
+
+    await pressControl('Call');
+
+    expect(await screen.findByText(/No app on this phone/)).toBeOnTheScreen();
+  });
+
+  test('a notice without contacts says to ask inside', async () => {
+    await openNotice({overrides: {phones: [], emails: []}});
+
+    expect(screen.getByText('Ask inside')).toBeVisible();
+  });
+
+  test('Share link shares the public address', async () => {
+    const {adapters} = await openNotice();
+
+    await pressControl('More options');
+    await pressControl('Share link');
+
+    expect(adapters.device.sharedUrls).toEqual([notice.shareUrl]);
+  });
+});
+
+describe('voting', () => {
+  test('an offline vote counts at once and is sent once on reconnection', async () => {
+    const {adapters, server} = await openNotice({user: profile});
+    server.onPut(VOTE_URL).reply(200, {
+      notice: {...notice, openVotes: 4, myVote: 'open'},
+      xpGain: {confirm: 2, streak: 1},
+      profile,
+    });
+    act(() => adapters.setOnline(false));
+
+    await pressControl('Still open · 0');
+    expect(await screen.findByText('Still open · 1')).toBeVisible();
+    expect(screen.getByText(/Will be sent when/)).toBeVisible();
+    act(() => adapters.setOnline(true));
+
+    expect(await screen.findByText('Still open · 4')).toBeVisible();
+    expect(
+      listSentBodies(server.history.put.filter(({url}) => url === VOTE_URL)),
+    ).toMatchObject([{value: 'open'}]);
+  });
+
+  test('a refused vote is taken back and explained in place', async () => {
+    const {server} = await openNotice({user: profile});
+    server.onPut(VOTE_URL).reply(409, {code: 'noticeClosed', message: ''});
+
+    await pressControl('Filled · 0');
+
+    expect(await screen.findByText(/^Not sent\. This job/)).toBeVisible();
+    expect(screen.getByText('Filled · 0')).toBeVisible();
+  });
+
+  test('a guest is sent to sign-in', async () => {
+    await openNotice();
+
+    await pressControl('Still open · 0');
+
+    expect(await screen.findByText('Sign in or join')).toBeVisible();
+  });
+
+  test.each<[string, Partial<Notice>]>([
+    ['one’s own', {posterId: profile.id}],
+    ['a Filled', {status: 'Filled'}],
+    ['an Expired', {status: 'Expired'}],
+  ])('%s notice takes no vote', async (_description, overrides) => {
+    await openNotice({user: profile, overrides});
+
+    expect(screen.queryByText('Still open · 0')).toBeNull();
+  });
+});
+
+describe('comments', () => {
+  async function postSalary(amountText: string): Promise<void> {
+    await pressControl('Add a tip, the pay or an update');
+    await pressControl('Pay', 'radio');
+    fireEvent.changeText(screen.getByLabelText('Amount'), amountText);
+    fireEvent.changeText(screen.getByLabelText('Comment'), ' Plus tips ');
+    await pressControl('Post');
+  }
+
+  test('load a page at a time', async () => {
+    await openNotice({
+      prepare: ({server}) =>
+        server
+          .onGet(COMMENTS_URL)
+          .reply(({params}) => [
+            200,
+            (params as {cursor?: string}).cursor === 'next'
+              ? {items: [buildComment('Second page')], nextCursor: null}
+              : {items: [buildComment('First page')], nextCursor: 'next'},
+          ]),
+    });
+
+    await pressControl('Show earlier comments');
+
+    expect(await screen.findByText('Second page')).toBeVisible();
+  });
+
+  test('a salary is sent with its period and the notice’s currency', async () => {
+    const {server} = await openNotice({user: profile});
+    server.onPost(COMMENTS_URL).reply(201, buildComment('Plus tips'));
+
+    await postSalary('2 400');
+
+    await waitFor(() =>
+      expect(listSentBodies(server.history.post)).toEqual([
+        {
+          kind: 'salary',
+          text: 'Plus tips',
+          salaryAmount: 2400,
+          salaryPeriod: 'hour',
+          currency: 'HUF',
+        },
+      ]),
+    );
+  });
+
+  test('an unreadable amount gets an inline error', async () => {
+    await openNotice({user: profile});
+
+    await postSalary('lots');
+
+    expect(await screen.findByText(/Write the amount like/)).toBeVisible();
+  });
+
+  test('the daily limit is explained and the text is kept for editing', async () => {
+    const {server} = await openNotice({user: profile});
+    server
+      .onPost(COMMENTS_URL)
+      .reply(429, {code: 'commentLimitReached', message: ''});
+
+    await postSalary('28.50');
+    await screen.findByText(/^Not sent\. You have posted 30 comments today/);
+    await pressControl('Edit');
+
+    expect(await screen.findByDisplayValue('Plus tips')).toBeVisible();
+  });
+
+  test('blocking an author removes their comments', async () => {
+    const {server} = await openNotice({
+      user: profile,
+      prepare: app =>
+        app.server
+          .onGet(COMMENTS_URL)
+          .replyOnce(200, {items: [buildComment('Rude')], nextCursor: null}),
+    });
+    server.onPut('/blocks/author').reply(204);
+
+    await pressControl('Options for the comment by Réka');
+    await pressControl('Block author');
+    await pressControl('Block');
+
+    await waitFor(() => expect(screen.queryByText('Rude')).toBeNull());
+  });
+});
