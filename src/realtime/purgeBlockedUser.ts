@@ -1,6 +1,7 @@
 import type {QueryClient} from '@tanstack/react-query';
 
 import type {MapContent} from '@/api/generated/api';
+import {MAP_CONTENT_KEY} from '@/hooks/useMapContent';
 
 import {removeCommentsByAuthor} from './commentCache';
 import {transformNotices} from './noticeCache';
@@ -15,7 +16,7 @@ export function purgeBlockedUser(
     notice.posterId === userId ? null : notice,
   );
   removeCommentsByAuthor(queryClient, userId);
-  updateQueries<MapContent>(queryClient, ['map'], content => ({
+  updateQueries<MapContent>(queryClient, MAP_CONTENT_KEY, content => ({
     ...content,
     pins: content.pins.filter(pin => pin.posterId !== userId),
   }));

@@ -7,9 +7,10 @@ import {useIsForeground} from '@/hooks/useIsForeground';
 import {useIsOnline} from '@/hooks/useIsOnline';
 import {getProfileKey} from '@/hooks/useProfile';
 
+import {applyNoticeMessages} from './applyNoticeMessages';
 import {realtimeClientAtom, subscriptionAtom} from './atoms';
 import {invalidateServerQueries} from './updateQueries';
-import {useLiveNoticeCache} from './useLiveNoticeCache';
+import {useNoticeMessages} from './useNoticeMessages';
 import {useRealtimeEvent} from './useRealtimeEvent';
 
 /** Keeps the app's one socket open while it is online and in the foreground. */
@@ -36,7 +37,7 @@ export function useRealtimeConnection(): void {
     return undefined;
   }, [client, shouldConnect]);
 
-  useLiveNoticeCache();
+  useNoticeMessages(messages => applyNoticeMessages(queryClient, messages));
   useRealtimeEvent('resync', () => invalidateServerQueries(queryClient));
   useRealtimeEvent('error', ({error}) => {
     // The API client ends the session if this request is refused as well.

@@ -9,7 +9,7 @@ import type {Notice} from '@/api/generated/api';
 import {userIdAtom} from '@/atoms/session';
 import Button from '@/components/Button';
 import MarkFilledSheet from '@/modals/MarkFilledSheet';
-import {getNoticePermissions} from '@/screens/NoticeDetailScreen/noticeRules';
+import {getNoticePermissions} from '@/utils/noticeRules';
 
 export default function OwnerActions({notice}: {notice: Notice}): ReactElement {
   const {t} = useTranslation();

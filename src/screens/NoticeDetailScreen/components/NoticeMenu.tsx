@@ -22,9 +22,8 @@ import DeleteNoticeSheet from '@/modals/DeleteNoticeSheet';
 import MarkFilledSheet from '@/modals/MarkFilledSheet';
 import MenuSheet, {type MenuItem} from '@/modals/MenuSheet';
 import type {SheetControlProps} from '@/modals/Sheet';
+import {getNoticePermissions} from '@/utils/noticeRules';
 import {showToast} from '@/utils/showToast';
-
-import {getNoticePermissions} from '../noticeRules';
 
 type SheetName = 'menu' | 'block' | 'markFilled' | 'delete';
 

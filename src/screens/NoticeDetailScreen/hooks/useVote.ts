@@ -7,8 +7,7 @@ import {queuedActionsAtom} from '@/offline/outboxAtoms';
 import {enqueueVoteAtom} from '@/offline/queue/actionAtoms';
 import {isPending} from '@/offline/queue/actionRules';
 import type {VoteAction} from '@/offline/types';
-
-import {applyVote} from '../noticeRules';
+import {applyVote} from '@/utils/noticeRules';
 
 interface Vote {
   /** The notice as it will be once the queued vote has arrived. */

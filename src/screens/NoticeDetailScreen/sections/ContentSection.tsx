@@ -4,8 +4,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {Notice} from '@/api/generated/api';
 import ScreenLayout from '@/components/ScreenLayout';
+import {isPublic} from '@/utils/noticeRules';
 
-import {isPublic} from '../noticeRules';
 import CommentsSection from './CommentsSection';
 import ContactBarSection from './ContactBarSection';
 import ContactsSection from './ContactsSection';

@@ -9,10 +9,10 @@ import type {Notice} from '@/api/generated/api';
 import AppText from '@/components/AppText';
 import IconButton from '@/components/IconButton';
 import {mergeClassNames} from '@/utils/mergeClassNames';
+import {isPublic} from '@/utils/noticeRules';
 
 import NoticeMenu from '../components/NoticeMenu';
 import SaveButton from '../components/SaveButton';
-import {isPublic} from '../noticeRules';
 
 export const TOOLBAR_HEIGHT = 56;
 

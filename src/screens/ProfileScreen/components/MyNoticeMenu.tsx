@@ -11,7 +11,7 @@ import {userIdAtom} from '@/atoms/session';
 import DeleteNoticeSheet from '@/modals/DeleteNoticeSheet';
 import MenuSheet, {type MenuItem} from '@/modals/MenuSheet';
 import type {SheetControlProps} from '@/modals/Sheet';
-import {getNoticePermissions} from '@/screens/NoticeDetailScreen/noticeRules';
+import {getNoticePermissions} from '@/utils/noticeRules';
 
 interface MyNoticeMenuProps extends SheetControlProps {
   notice: Notice;

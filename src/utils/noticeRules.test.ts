@@ -1,6 +1,6 @@
 import type {Notice, VoteValue} from '@/api/generated/api';
 
-import {buildNotice} from '../../../test/support/fixtures';
+import {buildNotice} from '../../test/support/fixtures';
 import {applyVote, getNoticePermissions} from './noticeRules';
 
 const verified = {verified: true, claimOwnerId: 'owner'};
