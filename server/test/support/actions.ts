@@ -107,3 +107,67 @@ export async function requestSignIn(
     .post('/auth/verify')
     .send({email, code: server.fakes.getLastCode(email)});
 }
+
+export function requestReport(
+  server: TestServer,
+  user: TestUser,
+  targetType: string,
+  targetId: string,
+): Promise<Response> {
+  return server
+    .request(user)
+    .post('/reports')
+    .send({targetType, targetId, reason: 'scam', note: 'Asks for money'})
+    .then();
+}
+
+const CLAIM_FIELDS = {businessName: 'Café Duna', role: 'Owner'};
+
+export async function requestPhotoClaim(
+  server: TestServer,
+  user: TestUser,
+  noticeId: string,
+): Promise<Response> {
+  const photo = await createJpeg();
+  return server
+    .request(user)
+    .post(`/notices/${noticeId}/claims`)
+    .field({...CLAIM_FIELDS, proofType: 'photo'})
+    .attach('photo', photo, 'proof.jpg');
+}
+
+/** Without `code`, it requests one first. */
+export async function requestEmailClaim(
+  server: TestServer,
+  user: TestUser,
+  noticeId: string,
+  email: string,
+  code?: string,
+): Promise<Response> {
+  if (code === undefined) {
+    await server
+      .request(user)
+      .post('/claims/email-code')
+      .send({email})
+      .expect(200);
+  }
+  return server
+    .request(user)
+    .post(`/notices/${noticeId}/claims`)
+    .field({
+      ...CLAIM_FIELDS,
+      proofType: 'email',
+      email,
+      code: code ?? server.fakes.getLastCode(email),
+    });
+}
+
+/** Runs a moderator's statement, and then the jobs that it causes. */
+export async function applyDecision(
+  server: TestServer,
+  statement: string,
+  values?: unknown[],
+): Promise<void> {
+  await server.query(statement, values);
+  await server.drainJobs();
+}
