@@ -144,7 +144,7 @@ CREATE TABLE notices (
 CREATE INDEX notices_poster_index ON notices (poster_id, created_at, id);
 CREATE INDEX notices_claim_owner_index ON notices (claim_owner_id) WHERE claim_owner_id IS NOT NULL;
 CREATE INDEX notices_expiry_index ON notices (expires_at) WHERE status = 'Active';
-CREATE INDEX notices_position_index ON notices USING gist (point(lng, lat), created_at) WHERE status = 'Active';
+CREATE INDEX notices_position_index ON notices USING gist (point(lng, lat)) WHERE status = 'Active';
 
 CREATE TABLE idempotency_records (
   user_id uuid NOT NULL REFERENCES profiles ON DELETE CASCADE,

@@ -7,6 +7,7 @@ import {
   unlockAbandonedJobs,
 } from './database/jobQueue.js';
 import type {Dependencies} from './dependencies.js';
+import {advanceAgeBrackets} from './map/jobs.js';
 import {applyPhotoDecision, moderateNotice} from './moderation/jobs.js';
 import {refreshReviewLinks} from './moderation/reviewLinks.js';
 import {expireNotices} from './notices/jobs.js';
@@ -25,6 +26,7 @@ const JOB_HANDLERS: JobHandlers = {
   applyClaimDecisions,
   applyPhotoDecision,
   applyReportDecisions,
+  advanceAgeBrackets,
   deleteMediaFiles,
   expireNotices,
   moderateNotice,
@@ -38,6 +40,7 @@ const JOB_HANDLERS: JobHandlers = {
 /** In UTC. The next run replaces a failed one, hence max=1. */
 export const CRONTAB = `
 * * * * * expireNotices ?max=1
+* * * * * advanceAgeBrackets ?max=1
 */10 * * * * refreshReviewLinks ?max=1
 * * * * * unlockAbandonedJobs ?max=1&priority=-1
 `;

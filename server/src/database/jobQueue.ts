@@ -8,6 +8,7 @@ export interface JobPayloads {
     targetType: 'notice' | 'comment' | 'user';
     targetId: string;
   };
+  advanceAgeBrackets: object;
   deleteMediaFiles: {keys: string[]};
   expireNotices: object;
   moderateNotice: {noticeId: string};

@@ -1,53 +1,103 @@
-import {buildAuthorVisibility} from '../blocks/visibility.js';
 import {type Cursor, PAGE_SIZE} from '../database/pagination.js';
-import {type Database, queryRows} from '../database/queries.js';
-import type {NoticeFilter} from '../notices/filters.js';
-import {
-  buildNoticeColumns,
-  type NoticeRow,
-  NOTICES_WITH_POSTERS,
-} from '../notices/repository.js';
+import type {Database} from '../database/queries.js';
+import {buildBlockedIds, type NoticeFilter} from '../notices/filters.js';
+import {buildNoticeColumns, type NoticeRow} from '../notices/repository.js';
 import {getEnclosingBounds, type Position} from '../utils/geometry.js';
+
+/** How many of an area's newest listings a search reads before it turns to the word index. */
+export const RECENT_LISTING_COUNT = 300;
 
 export interface FeedCriteria extends NoticeFilter {
   viewerId: string | null;
   center: Position;
   radiusKm: number;
   cursor: Cursor;
-  words: string[];
 }
 
-export function findFeedRows(
+/** Returns parameters $1 to $12 of both statements. */
+function listValues({
+  viewerId,
+  center,
+  radiusKm,
+  createdSince,
+  categories,
+  cursor,
+}: FeedCriteria): unknown[] {
+  const {west, south, east, north} = getEnclosingBounds(center, radiusKm);
+  return [
+    viewerId,
+    west,
+    south,
+    east,
+    north,
+    center.lat,
+    center.lng,
+    radiusKm,
+    createdSince,
+    categories,
+    cursor.createdAt,
+    cursor.id,
+  ];
+}
+
+const MEETS_CRITERIA = `created_at BETWEEN $9 AND $11 AND (created_at, notice_id) < ($11, $12)
+  AND category = ANY($10) AND poster_id <> ALL(${buildBlockedIds('$1')})
+  AND distance_km(location[1], location[0], $6, $7) <= $8`;
+
+/** A nearest-neighbour scan on the time, so that the cost follows `rowCount` and not the density of the area. */
+function buildNewestListings(rowCount: number): string {
+  return `SELECT notice_id, created_at FROM listings
+    WHERE location <@ box(point($2, $3), point($4, $5)) AND ${MEETS_CRITERIA}
+    ORDER BY created_at <-> $11 FETCH FIRST ${rowCount} ROWS WITH TIES`;
+}
+
+function buildPage(listings: string): string {
+  return `SELECT ${buildNoticeColumns('$1')}
+    FROM (SELECT * FROM (${listings}) candidate ORDER BY created_at DESC, notice_id DESC LIMIT ${
+    PAGE_SIZE + 1
+  }) page
+    JOIN notices notice ON notice.id = page.notice_id JOIN profiles poster ON poster.id = notice.poster_id
+    ORDER BY page.created_at DESC, page.notice_id DESC`;
+}
+
+const SELECT_FEED = buildPage(buildNewestListings(PAGE_SIZE + 1));
+
+// A frequent word fills the page from the newest listings, and a rare one is cheap to find in the word index.
+const SELECT_MATCHES = buildPage(`
+  WITH recent AS (${buildNewestListings(RECENT_LISTING_COUNT)}),
+  recent_match AS (
+    SELECT * FROM recent WHERE (SELECT search_vector @@ $13::tsquery FROM listings WHERE notice_id = recent.notice_id)
+  )
+  SELECT * FROM recent_match
+  UNION ALL
+  SELECT notice_id, created_at FROM listings
+  WHERE (SELECT count(*) FROM recent) >= ${RECENT_LISTING_COUNT} AND (SELECT count(*) FROM recent_match) <= ${PAGE_SIZE}
+    AND search_vector @@ $13::tsquery
+    AND ARRAY[get_band(location[0])] && ARRAY(SELECT generate_series(get_band($2), get_band($4)))
+    AND ARRAY[get_band(location[1])] && ARRAY(SELECT generate_series(get_band($3), get_band($5)))
+    AND created_at < (SELECT min(created_at) FROM recent) AND ${MEETS_CRITERIA}`);
+
+export async function findFeedRows(
   database: Database,
   criteria: FeedCriteria,
 ): Promise<NoticeRow[]> {
-  const {viewerId, center, radiusKm, createdSince, categories, cursor, words} =
-    criteria;
-  const {west, south, east, north} = getEnclosingBounds(center, radiusKm);
-  return queryRows(
-    database,
-    `SELECT ${buildNoticeColumns('$1')} FROM ${NOTICES_WITH_POSTERS}
-     WHERE notice.status = 'Active' AND ${buildAuthorVisibility('poster', '$1')}
-       AND point(notice.lng, notice.lat) <@ box(point($2, $3), point($4, $5))
-       AND distance_km(notice.lat, notice.lng, $6, $7) <= $8
-       AND notice.created_at >= $9 AND notice.category = ANY($10)
-       AND (notice.created_at, notice.id) < ($11, $12)
-       AND lower(unaccent(concat_ws(' ', title, body, business_name))) LIKE ALL($13)
-     ORDER BY notice.created_at DESC, notice.id DESC LIMIT ${PAGE_SIZE + 1}`,
-    [
-      viewerId,
-      west,
-      south,
-      east,
-      north,
-      center.lat,
-      center.lng,
-      radiusKm,
-      createdSince,
-      categories,
-      cursor.createdAt,
-      cursor.id,
-      words.map(word => `%${word}%`),
-    ],
-  );
+  const {rows} = await database.query<NoticeRow>({
+    name: 'find_feed_rows',
+    text: SELECT_FEED,
+    values: listValues(criteria),
+  });
+  return rows;
+}
+
+export async function findMatchingRows(
+  database: Database,
+  criteria: FeedCriteria,
+  tsquery: string,
+): Promise<NoticeRow[]> {
+  const {rows} = await database.query<NoticeRow>({
+    name: 'find_matching_rows',
+    text: SELECT_MATCHES,
+    values: [...listValues(criteria), tsquery],
+  });
+  return rows;
 }

@@ -3,8 +3,8 @@ import type {Dependencies} from '../dependencies.js';
 import {createNoticeFilter} from '../notices/filters.js';
 import type {NoticeList} from '../notices/schemas.js';
 import {serializeNotice} from '../notices/serialization.js';
-import {splitWords} from '../vocabulary/foldText.js';
-import {findFeedRows} from './repository.js';
+import {runSearch} from '../search/service.js';
+import {findFeedRows, findMatchingRows} from './repository.js';
 import type {FeedQuery} from './schemas.js';
 
 export async function listNotices(
@@ -12,13 +12,18 @@ export async function listNotices(
   viewerId: string | null,
   query: FeedQuery,
 ): Promise<NoticeList> {
-  const rows = await findFeedRows(dependencies.pool, {
-    ...createNoticeFilter(query, dependencies.clock.now()),
+  const {pool, clock} = dependencies;
+  const criteria = {
+    ...createNoticeFilter(query, clock.now()),
     viewerId,
     center: query,
     radiusKm: query.radiusKm,
     cursor: parseCursor(query.cursor),
-    words: splitWords(query.q ?? ''),
-  });
+  };
+  const rows = query.q
+    ? await runSearch(pool, query.q, tsquery =>
+        findMatchingRows(pool, criteria, tsquery),
+      )
+    : await findFeedRows(pool, criteria);
   return createPage(rows, row => serializeNotice(dependencies, row));
 }

@@ -14,51 +14,65 @@ export interface ScoreRow {
   isBlocked: boolean;
 }
 
-/** Returns the SQL of one period's scores. $2 is the Monday of the week, or NULL for all time. */
-function buildScores(weekStart: string | null): string {
-  return weekStart
-    ? 'SELECT user_id, points, last_event_at FROM weekly_xp WHERE week_start = $2 AND points > 0'
-    : `SELECT id AS user_id, xp AS points, last_xp_at AS last_event_at FROM profiles
-       WHERE $2::date IS NULL AND xp > 0`;
-}
+/** The Monday of a week as YYYY-MM-DD, or null for all time. */
+type Period = string | null;
 
-const IS_RANKED = 'profile.deleted_at IS NULL AND profile.suspended_at IS NULL';
+const WEEKLY_SCORES =
+  '(SELECT user_id, points, last_event_at FROM weekly_xp WHERE week_start = $2 AND points > 0)';
+const ALL_TIME_SCORES =
+  '(SELECT id AS user_id, xp AS points, last_xp_at AS last_event_at FROM profiles WHERE xp > 0)';
+
+const IS_UNRANKED =
+  '(profile.deleted_at IS NOT NULL OR profile.suspended_at IS NOT NULL)';
 
 const SCORE_COLUMNS = `profile.id AS "userId", profile.display_name AS "displayName", profile.xp, score.points,
   EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = profile.id) AS "isBlocked"`;
 
+function getScoreSource(
+  viewerId: string | null,
+  period: Period,
+): {scores: string; values: unknown[]} {
+  return period
+    ? {scores: WEEKLY_SCORES, values: [viewerId, period]}
+    : {scores: ALL_TIME_SCORES, values: [viewerId]};
+}
+
+function buildSortKey(score: string): string {
+  return `-${score}.points, ${score}.last_event_at, ${score}.user_id`;
+}
+
 export function findTopScores(
   database: Database,
   viewerId: string | null,
-  weekStart: string | null,
+  period: Period,
 ): Promise<ScoreRow[]> {
+  const {scores, values} = getScoreSource(viewerId, period);
   return queryRows(
     database,
-    `SELECT ${SCORE_COLUMNS} FROM (${buildScores(
-      weekStart,
-    )}) score JOIN profiles profile ON profile.id = score.user_id
-     WHERE ${IS_RANKED} ORDER BY -score.points, score.last_event_at, score.user_id LIMIT ${TOP_COUNT}`,
-    [viewerId, weekStart],
+    `SELECT ${SCORE_COLUMNS} FROM ${scores} score JOIN profiles profile ON profile.id = score.user_id
+     WHERE NOT ${IS_UNRANKED} ORDER BY ${buildSortKey(
+      'score',
+    )} LIMIT ${TOP_COUNT}`,
+    values,
   );
 }
 
 export function findOwnScore(
   database: Database,
   viewerId: string,
-  weekStart: string | null,
+  period: Period,
 ): Promise<(ScoreRow & {position: number}) | null> {
+  const {scores, values} = getScoreSource(viewerId, period);
+  const isAhead = `(${buildSortKey('rival')}) < (${buildSortKey('score')})`;
+  // Subtracting the few unranked users spares the large count a join.
   return queryOptionalRow(
     database,
-    `SELECT ${SCORE_COLUMNS}, (
-       SELECT count(*)::integer + 1 FROM (${buildScores(
-         weekStart,
-       )}) rival JOIN profiles profile ON profile.id = rival.user_id
-       WHERE ${IS_RANKED} AND (-rival.points, rival.last_event_at, rival.user_id) < (-score.points, score.last_event_at, score.user_id)
+    `SELECT ${SCORE_COLUMNS}, 1 + (SELECT count(*)::integer FROM ${scores} rival WHERE ${isAhead}) - (
+       SELECT count(*)::integer FROM profiles profile
+       WHERE ${IS_UNRANKED} AND (SELECT ${isAhead} FROM ${scores} rival WHERE rival.user_id = profile.id)
      ) AS position
-     FROM (${buildScores(
-       weekStart,
-     )}) score JOIN profiles profile ON profile.id = score.user_id
-     WHERE ${IS_RANKED} AND score.user_id = $1`,
-    [viewerId, weekStart],
+     FROM ${scores} score JOIN profiles profile ON profile.id = score.user_id
+     WHERE score.user_id = $1 AND NOT ${IS_UNRANKED}`,
+    values,
   );
 }

@@ -41,6 +41,11 @@ const ENTRIES_LONGEST_FIRST = [
   .flatMap(concept => concept.terms.map(term => ({concept, term})))
   .sort((left, right) => countLetters(right.term) - countLetters(left.term));
 
+/** Every word of every term. */
+export const VOCABULARY_WORDS: ReadonlySet<string> = new Set(
+  ENTRIES_LONGEST_FIRST.flatMap(({term}) => term.map(word => word.text)),
+);
+
 /** Finds the longest non-overlapping terms in the output of `splitWords`. */
 export function findConcepts(words: string[]): ConceptMatch[] {
   const matches: ConceptMatch[] = [];

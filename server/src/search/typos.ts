@@ -1,0 +1,23 @@
+const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
+
+/** In a shorter word, one edit mostly gives another word. */
+export function isCorrectable(word: string): boolean {
+  return /^[a-z]{4,24}$/.test(word);
+}
+
+/** Returns the strings one deletion, transposition, substitution or insertion away from `word`. */
+export function listEdits(word: string): string[] {
+  const edits = new Set<string>();
+  for (let index = 0; index <= word.length; index++) {
+    const head = word.slice(0, index);
+    const tail = word.slice(index);
+    edits.add(head + tail.slice(1));
+    edits.add(head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
+    for (const letter of ALPHABET) {
+      edits.add(head + letter + tail.slice(1));
+      edits.add(head + letter + tail);
+    }
+  }
+  edits.delete(word);
+  return [...edits];
+}
