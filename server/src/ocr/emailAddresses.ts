@@ -11,7 +11,7 @@ const emailSchema = z.email().max(254);
 
 // Any letter is captured, so that `józef@…` is dropped rather than cut to `zef@…`.
 const ADDRESS_PATTERN =
-  /(?<![\p{L}\d._%+'-])[\p{L}\d._%+'-]+ ?@ ?[\p{L}\d-]+(?:\.[\p{L}\d-]+)+/gu;
+  /(?<![\p{L}\d._%+'-])[\p{L}\d._%+'-]+(?:@ ?| @ )[\p{L}\d-]+(?:\.[\p{L}\d-]+)+/gu;
 const LABEL_PATTERN = /^(?:[._'-]+|e-?mail[.-])/i;
 
 /** Returns the address in lower case, or null when `text` is not one address. */
@@ -30,9 +30,17 @@ function hasKnownTopLevelDomain(address: string): boolean {
   return TOP_LEVEL_DOMAINS.has(address.slice(address.lastIndexOf('.') + 1));
 }
 
+/** OCR can read a wide symbol twice or beside a space, and `.co` as `.c0`. */
+function repairAddressSymbols(text: string): string {
+  return text
+    .replace(/ ?_[_ ]*/g, '_')
+    .replace(/@+/g, '@')
+    .replace(/\.c0/g, '.co');
+}
+
 /** Finds the addresses in one recognised line. */
 export function findEmails(text: string): string[] {
-  return (text.match(ADDRESS_PATTERN) ?? [])
+  return (repairAddressSymbols(text).match(ADDRESS_PATTERN) ?? [])
     .map(match => match.replaceAll(' ', '').replace(LABEL_PATTERN, ''))
     .map(normalizeTypedEmail)
     .filter(address => address !== null)

@@ -5,10 +5,10 @@ import {findEmails} from './emailAddresses.js';
 import {findPhones} from './findPhones.js';
 import {listPhoneCountries} from './phoneNumbers.js';
 import type {PhotoLocale} from './photoLocale.js';
+import {selectContacts} from './selectContacts.js';
 import {suggestTitle} from './suggestTitle.js';
 
 const MAX_TEXT_LENGTH = 2000;
-const MAX_CONTACT_COUNT = 3;
 
 export interface OcrResult {
   text: string;
@@ -20,14 +20,6 @@ export interface OcrResult {
 
 export function joinLines(lines: RecognizedLine[]): string {
   return lines.map(line => line.text).join('\n');
-}
-
-function selectContacts(
-  lines: RecognizedLine[],
-  findContacts: (text: string) => string[],
-): string[] {
-  const contacts = lines.flatMap(line => findContacts(line.text));
-  return [...new Set(contacts)].slice(0, MAX_CONTACT_COUNT);
 }
 
 export function extractOcrResult(

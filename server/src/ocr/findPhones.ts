@@ -17,11 +17,14 @@ function getDigits(text: string): string {
   return text.replace(/\D/g, '');
 }
 
-/** Replaces the letters that OCR confuses with digits, inside numbers only. */
-function repairDigits(text: string): string {
+/** Undoes OCR's confusion of o with 0, s with 5 and l with 1. */
+function repairLookalikes(text: string): string {
   return text
-    .replace(/\b(?=[\do]*\d)[\do]{2,}\b/g, token => token.replaceAll('o', '0'))
-    .replace(/(?<=\d)[il](?=\d)/g, '1');
+    .replace(/\b(?:(?=[os]*\d)|(?<=\d\W+)(?=[os]+\W\d))[\dos]{2,}\b/g, token =>
+      token.replaceAll('o', '0').replaceAll('s', '5'),
+    )
+    .replace(/(?<=\d)[il](?=\d)/g, '1')
+    .replace(/(?<=[a-z])0(?=[a-z])/g, 'o');
 }
 
 /** A sign omits the trunk prefix (0, 06) only from a mobile or labelled number. */
@@ -73,6 +76,15 @@ function partitionGroups(groups: string[], parsePhone: PhoneParser): string[] {
   return partitions[groups.length] ?? [];
 }
 
+/** OCR can lose the gap between two numbers, which then have equal lengths. */
+function splitInHalves(run: string): string[] {
+  const digits = getDigits(run);
+  const middle = digits.length / 2;
+  return Number.isInteger(middle)
+    ? [digits.slice(0, middle), digits.slice(middle)]
+    : [];
+}
+
 function isUnrelatedNumber(group = ''): boolean {
   return (
     !group.startsWith('+') &&
@@ -88,6 +100,7 @@ function parseDigitRun(run: string, parsePhone: PhoneParser): string[] {
   }
   const words = run.split(/ +/);
   const interpretations = [
+    splitInHalves(run),
     isUnrelatedNumber(words[0]) ? words.slice(1) : [],
     isUnrelatedNumber(words.at(-1)) ? words.slice(0, -1) : [],
   ]
@@ -104,7 +117,7 @@ export function findPhones(text: string, countries: CountryCode[]): string[] {
     countries,
     PHONE_LABEL_PATTERN.test(foldedText),
   );
-  const maskedText = maskNonPhoneNumbers(repairDigits(foldedText));
+  const maskedText = maskNonPhoneNumbers(repairLookalikes(foldedText));
   return (maskedText.match(DIGIT_RUN_PATTERN) ?? []).flatMap(run =>
     parseDigitRun(run, parsePhone),
   );

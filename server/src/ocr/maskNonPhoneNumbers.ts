@@ -12,8 +12,14 @@ const AMOUNT = String.raw`(?:\d[ .,]\d{3}[ .,]\d{3}|\d{1,3}[ .,]\d{3}|\d{1,7})(?
 const AMOUNT_RANGE = String.raw`${AMOUNT}(?: ?- ?${AMOUNT})?`;
 const CURRENCY = String.raw`(?:ft|huf|forint\w*|zl|z[t1]|zlotych|pln|eur|euro|gbp|usd|brutto|netto)\b|[€£$] ?(?![\d ])|,-`;
 const PAY_LABEL = String.raw`salary|wages?|pay|(?:ora|havi|alap)?ber|fizetes|kereset|pensja|wynagrodzenie|stawka|zarobki|brutto|netto`;
-const IDENTIFIER_LABEL = String.raw`n[il1]p|regon|krs|pesel|bdo|iban|konto|konta|adoszam|cegjegyzekszam|cg|szamlaszam|vat|ein|tax id|ref|reg|lic|licen[cs]e|company|charity|usdot|dot|fax|faks`;
-const NUMBER_WORD = String.raw`no|nr|number|reg`;
+const NUMBER_WORD = String.raw`[ .]*(?:no|nr|number|reg|#)`;
+const IDENTIFIER_LABEL = [
+  'n[il1]p|regon|krs|pesel|bdo|iban|kont[oa]',
+  'adoszam|cegjegyzekszam|cg|szamlaszam',
+  'vat|ein|tax id|usdot|ref|lic',
+  `(?:company|charity|reg|licen[cs]e)${NUMBER_WORD}`,
+  '(?<!tel[ ./&]+)(?:fax|faks)',
+].join('|');
 
 /** Matches `pattern` only where it is not part of a longer digit sequence. */
 function isolatePattern(pattern: string): string {
@@ -21,15 +27,16 @@ function isolatePattern(pattern: string): string {
 }
 
 const NON_PHONE_PATTERNS = [
-  String.raw`[\w.+-]+@[\w.-]+`,
+  String.raw`[\w.+-]+@[\w-]+\.[a-z]+`,
   String.raw`(?:www\.|https?://)[a-z\d-]+(?:\.[a-z]+)+(?:/\S*)?`,
-  String.raw`\b(?:${IDENTIFIER_LABEL})(?:[ .:#]*(?:${NUMBER_WORD}))*[ .:#]*(?:[a-z]{2} ?)?\d[\d -]*`,
+  String.raw`\b(?:${IDENTIFIER_LABEL})(?:${NUMBER_WORD})*[ .:]*(?:gb|pl|hu)? ?\d[\d -]*`,
   isolatePattern(`(?:${DATE})(?: ?- ?(?:${DATE}))?`),
   isolatePattern(`${DOTTED_TIME} ?- ?${DOTTED_TIME}`),
   String.raw`(?<!\d)\d{1,2}:\d\d(?!\d)`,
-  String.raw`(?<!\d)${AMOUNT_RANGE} ?(?:${CURRENCY})`,
+  // A short group after other digits ends a phone number: 601 234 567 - 30 zl.
+  String.raw`(?<!\d)(?!(?<=\d )\d{1,3}\b)${AMOUNT_RANGE} ?(?:${CURRENCY})`,
   String.raw`[€£$] ?${AMOUNT_RANGE}(?!\d)`,
-  String.raw`\b(?:${PAY_LABEL})[ :]*${AMOUNT_RANGE}(?!\d)`,
+  String.raw`\b(?:${PAY_LABEL})[ :]*${AMOUNT_RANGE}(?![ ./-]?\d)`,
   // A range of round amounts, such as 7000-12000.
   isolatePattern(String.raw`(?<!\d )[1-9]\d{1,3}00 ?- ?[1-9]\d{1,3}00`),
 ].map(pattern => new RegExp(pattern, 'g'));

@@ -34,6 +34,9 @@ export function normalizeTypedPhone(
     .normalize('NFKC')
     .replace(/[\s\p{Cf}\p{Pd}().·•/]/gu, '')
     .replace(/^tel:?/i, '');
+  if (!/^\+?\d+$/.test(dialString)) {
+    return null;
+  }
   const [phone] = parseValidPhones(dialString, listPhoneCountries(locale));
   return phone?.number ?? null;
 }

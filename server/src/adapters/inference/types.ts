@@ -19,6 +19,8 @@ export interface RecognizedLine {
   /** From 0 to 1. */
   confidence: number;
   box: LineBox;
+  /** For a line that may hold a contact: its separate readings, which vote. */
+  readings?: string[];
 }
 
 export interface RecognitionOptions {

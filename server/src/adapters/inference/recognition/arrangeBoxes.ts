@@ -1,4 +1,8 @@
-import {getRelativeCenter, type OrientedBox} from './orientedBox.js';
+import {
+  getRelativeCenter,
+  isVertical,
+  type OrientedBox,
+} from './orientedBox.js';
 
 const MAX_ANGLE_DIFFERENCE = 0.15;
 
@@ -48,12 +52,15 @@ export function joinLineFragments(boxes: OrientedBox[]): OrientedBox[] {
   return lines.sort((a, b) => b.width * b.height - a.width * a.height);
 }
 
-/** Sorts top to bottom, then left to right, along the axes of `reference`. */
+/** Sorts top to bottom, then left to right, along the axes of the largest line. */
 export function sortByReadingOrder<Line extends {box: OrientedBox}>(
-  lines: Line[],
-  reference: OrientedBox,
+  linesLargestFirst: Line[],
 ): Line[] {
-  return lines.toSorted(({box: first}, {box: second}) => {
+  const reference = linesLargestFirst.find(({box}) => !isVertical(box))?.box;
+  if (!reference) {
+    return linesLargestFirst;
+  }
+  return linesLargestFirst.toSorted(({box: first}, {box: second}) => {
     const firstCenter = getRelativeCenter(first, reference);
     const secondCenter = getRelativeCenter(second, reference);
     const offsetY = firstCenter.y - secondCenter.y;

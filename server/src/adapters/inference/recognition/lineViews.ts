@@ -16,6 +16,8 @@ export interface LineView {
 
 export const DEFAULT_VIEW: LineView = {heightRatio: 1.5, stretch: 1};
 
+export const CONDENSED_VIEW: LineView = {heightRatio: 1.5, stretch: 1.9};
+
 export function cropLine(
   image: Image,
   box: OrientedBox,

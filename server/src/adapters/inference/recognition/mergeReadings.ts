@@ -1,117 +1,70 @@
-import {foldText} from '../../../vocabulary/foldText.js';
+import {
+  alignReadings,
+  isSameLetter,
+  type AlignedPair,
+} from './alignReadings.js';
+import {insertSpaces} from './insertSpaces.js';
 import type {Reading} from './reading.js';
 
-interface Character {
-  text: string;
-  foldedText: string;
-  probability: number;
-}
+/** Below this share of equal letters, Tesseract has read something else. */
+const MIN_AGREEMENT = 0.6;
+/** Tesseract reaches this for the words in its dictionary. */
+const CONFIDENT_WORD_PROBABILITY = 0.8;
 
-/** A character that only one engine read has no counterpart. */
-type AlignedPair = [Character | undefined, Character | undefined];
-
-/** What PP-OCR, which lacks these letters, reads in their place. */
-const LOOKALIKES: Record<string, string> = {
-  ł: 'tfi+k',
-  ą: 'qg',
-  ę: 'gq',
-  ó: '6d',
-  ő: '6d8?',
-  ö: '6d8?',
-  ű: 'ia',
-  í: 'fl',
-};
-const MIN_ACCENT_PROBABILITY = 0.3;
-const MIN_INSERTION_PROBABILITY = 0.6;
-
-function splitCharacters({text, probabilities}: Reading): Character[] {
-  return text.split('').map((character, index) => ({
-    text: character,
-    foldedText: foldText(character),
-    probability: probabilities[index] ?? 0,
-  }));
-}
-
-function isSameLetter(paddle: Character, tesseract: Character): boolean {
-  return (
-    paddle.foldedText === tesseract.foldedText ||
-    (LOOKALIKES[tesseract.text.toLowerCase()] ?? '').includes(paddle.foldedText)
-  );
-}
-
-interface Alignment {
-  cost: number;
-  pair?: AlignedPair;
-  previous?: Alignment;
-}
-
-function extendAlignment(
-  previous: Alignment | undefined,
-  pair: AlignedPair,
-): Alignment {
-  const [paddle, tesseract] = pair;
-  const hasSpace = paddle?.text === ' ' || tesseract?.text === ' ';
-  let cost = hasSpace ? 0.6 : 1;
+function chooseCharacter(
+  [paddle, tesseract]: AlignedPair,
+  wordProbability: number,
+): string {
+  const isConfidentWord = wordProbability >= CONFIDENT_WORD_PROBABILITY;
   if (paddle && tesseract) {
-    const substitutionCost = hasSpace ? 2 : 1.2;
-    cost = isSameLetter(paddle, tesseract) ? 0 : substitutionCost;
-  }
-  return {cost: (previous?.cost ?? Infinity) + cost, pair, previous};
-}
-
-/** Returns the alignment with the lowest edit distance. */
-function alignCharacters(
-  paddleCharacters: Character[],
-  tesseractCharacters: Character[],
-): AlignedPair[] {
-  let row: Alignment[] = [{cost: 0}];
-  for (const tesseract of tesseractCharacters) {
-    row.push(extendAlignment(row.at(-1), [undefined, tesseract]));
-  }
-  for (const paddle of paddleCharacters) {
-    const previousRow = row;
-    row = [extendAlignment(previousRow[0], [paddle, undefined])];
-    for (const [index, tesseract] of tesseractCharacters.entries()) {
-      const options = [
-        extendAlignment(previousRow[index], [paddle, tesseract]),
-        extendAlignment(previousRow[index + 1], [paddle, undefined]),
-        extendAlignment(row[index], [undefined, tesseract]),
-      ];
-      row.push(
-        options.reduce((best, option) =>
-          option.cost < best.cost ? option : best,
-        ),
-      );
-    }
-  }
-  const pairs: AlignedPair[] = [];
-  for (let step = row.at(-1); step?.pair; step = step.previous) {
-    pairs.unshift(step.pair);
-  }
-  return pairs;
-}
-
-function chooseCharacter([paddle, tesseract]: AlignedPair): string {
-  if (paddle && tesseract) {
-    const isTesseractBetter = isSameLetter(paddle, tesseract)
-      ? tesseract.probability >= MIN_ACCENT_PROBABILITY
-      : tesseract.probability > paddle.probability;
+    const isTesseractBetter =
+      isSameLetter(paddle, tesseract) ||
+      (wordProbability > paddle.probability && /\p{L}/u.test(tesseract.text));
     return isTesseractBetter ? tesseract.text : paddle.text;
   }
-  if (tesseract) {
-    const isCredible =
-      /[\p{L} ,]/u.test(tesseract.text) &&
-      tesseract.probability >= MIN_INSERTION_PROBABILITY;
-    return isCredible ? tesseract.text : '';
+  if (paddle) {
+    return isConfidentWord && wordProbability > paddle.probability
+      ? ''
+      : paddle.text;
   }
-  return paddle?.text ?? '';
+  // PP-OCR skips many of the accented letters that it lacks.
+  const insertionPattern = isConfidentWord ? /[\p{L},]/u : /[^\P{L}a-zA-Z]/u;
+  return tesseract?.text.match(insertionPattern)?.[0] ?? '';
+}
+
+/** `pairs` align one of Tesseract's words. */
+function mergeWord(pairs: AlignedPair[]): string {
+  const paddleWord = pairs.map(([paddle]) => paddle?.text ?? '').join('');
+  const wordProbability = Math.max(
+    ...pairs.map(([, tesseract]) => tesseract?.probability ?? 0),
+  );
+  const equalLetterCount = pairs.filter(
+    ([paddle, tesseract]) =>
+      paddle && tesseract && isSameLetter(paddle, tesseract),
+  ).length;
+  const isCredible =
+    wordProbability >= CONFIDENT_WORD_PROBABILITY ||
+    equalLetterCount / pairs.length >= MIN_AGREEMENT;
+  // Tesseract corrupts numbers and addresses.
+  return isCredible && !/@|\d\d/.test(paddleWord)
+    ? pairs.map(pair => chooseCharacter(pair, wordProbability)).join('')
+    : paddleWord;
 }
 
 /** Adds Tesseract's accents and spaces to PP-OCR's more reliable letters. */
 export function mergeReadings(paddle: Reading, tesseract: Reading): string {
-  return alignCharacters(splitCharacters(paddle), splitCharacters(tesseract))
-    .map(chooseCharacter)
-    .join('')
-    .replace(/ +/g, ' ')
-    .trim();
+  let text = '';
+  let word: AlignedPair[] = [];
+  for (const pair of alignReadings(
+    insertSpaces(paddle, tesseract),
+    tesseract,
+  )) {
+    if (pair[1]?.text === ' ') {
+      text += mergeWord(word) + (pair[0]?.text ?? '');
+      word = [];
+    } else {
+      word.push(pair);
+    }
+  }
+  return (text + mergeWord(word)).replace(/ +/g, ' ').trim();
 }

@@ -46,6 +46,10 @@ export function getQuarterTurns({angle}: OrientedBox): number {
   return (Math.round(angle / (Math.PI / 2)) + 4) % 4;
 }
 
+export function isVertical(box: OrientedBox): boolean {
+  return getQuarterTurns(box) % 2 === 1;
+}
+
 /** Returns the center of `box` in the axes of `reference`. */
 export function getRelativeCenter(
   box: OrientedBox,

@@ -24,7 +24,11 @@ export interface PaddleModels {
 interface CharacterClass {
   character: string;
   classIndex: number;
+  weight: number;
 }
+
+/** The model under-predicts these, and reads `e` and a space in their place. */
+const CHARACTER_WEIGHTS: Record<string, number> = {'@': 15, _: 10};
 
 const SESSION_OPTIONS: ort.InferenceSession.SessionOptions = {
   intraOpNumThreads: 1,
@@ -40,6 +44,7 @@ async function loadLatinClasses(): Promise<CharacterClass[]> {
     .map((character, classIndex) => ({
       character: character.normalize('NFKC'),
       classIndex,
+      weight: CHARACTER_WEIGHTS[character] ?? 1,
     }))
     .filter(({character}) => /^[ -~\p{Script=Latin}£€·•–—]?$/u.test(character));
 }
@@ -53,12 +58,15 @@ function decodeOutput(output: ort.Tensor, classes: CharacterClass[]): Reading {
 
   for (let step = 0; step < stepCount; step++) {
     let best = {character: '', probability: 0};
-    for (const {character, classIndex} of classes) {
-      const probability = data[step * classCount + classIndex] ?? 0;
+    let total = 0;
+    for (const {character, classIndex, weight} of classes) {
+      const probability = (data[step * classCount + classIndex] ?? 0) * weight;
+      total += probability;
       if (probability > best.probability) {
         best = {character, probability};
       }
     }
+    best.probability /= Math.max(1, total);
     if (best.character !== '' && best.character !== previousCharacter) {
       reading.text += best.character;
       reading.probabilities.push(best.probability);

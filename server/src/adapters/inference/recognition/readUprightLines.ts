@@ -1,10 +1,11 @@
 import {joinLineFragments} from './arrangeBoxes.js';
 import {decodePhoto, type DecodedPhoto} from './decodePhoto.js';
 import {fitBoxToText} from './fitBoxToText.js';
-import {cropLine, DEFAULT_VIEW} from './lineViews.js';
+import {CONDENSED_VIEW, cropLine, DEFAULT_VIEW} from './lineViews.js';
 import {
   flipBox,
   getQuarterTurns,
+  isVertical,
   scaleBox,
   type OrientedBox,
 } from './orientedBox.js';
@@ -14,7 +15,7 @@ import {getConfidence, type Reading} from './reading.js';
 /** Bounds the time spent on a page of small print. The largest lines are kept. */
 const MAX_LINE_COUNT = 40;
 /** Upside-down text is rarely read with this confidence. */
-const UPRIGHT_CONFIDENCE = 0.9;
+const CONFIDENT_LINE_PROBABILITY = 0.9;
 
 export interface DetectedLine {
   box: OrientedBox;
@@ -26,37 +27,59 @@ interface LineDirections {
   best: DetectedLine;
 }
 
-function isVertical(box: OrientedBox): boolean {
-  return getQuarterTurns(box) % 2 === 1;
-}
-
 /** Counts the characters that were read with near certainty. */
 function measureLegibility({reading}: DetectedLine): number {
   return reading.probabilities.reduce((sum, value) => sum + value ** 4, 0);
+}
+
+function selectMoreLegible(
+  first: DetectedLine,
+  second: DetectedLine,
+): DetectedLine {
+  return measureLegibility(first) >= measureLegibility(second) ? first : second;
+}
+
+/** Tries the opposite direction and a wider view only when the text is doubtful. */
+async function readBothDirections(
+  paddle: PaddleModels,
+  photo: DecodedPhoto,
+  forwardBox: OrientedBox,
+): Promise<LineDirections> {
+  const readBox = async (
+    box: OrientedBox,
+    view = DEFAULT_VIEW,
+  ): Promise<DetectedLine> => ({
+    box,
+    reading: await paddle.readLine(cropLine(photo.colour, box, view)),
+  });
+  const isConfident = ({reading}: DetectedLine): boolean =>
+    getConfidence(reading) >= CONFIDENT_LINE_PROBABILITY;
+
+  let forward = await readBox(forwardBox);
+  if (isConfident(forward) && !isVertical(forwardBox)) {
+    return {forward, best: forward};
+  }
+  const backward = await readBox(flipBox(forwardBox));
+  if (!isConfident(forward) && !isConfident(backward)) {
+    forward = selectMoreLegible(
+      forward,
+      await readBox(forwardBox, CONDENSED_VIEW),
+    );
+  }
+  return {forward, best: selectMoreLegible(forward, backward)};
 }
 
 async function readAllBoxes(
   paddle: PaddleModels,
   photo: DecodedPhoto,
 ): Promise<LineDirections[]> {
-  const readBox = async (box: OrientedBox): Promise<DetectedLine> => ({
-    box,
-    reading: await paddle.readLine(cropLine(photo.colour, box, DEFAULT_VIEW)),
-  });
   const scale = photo.colour.width / photo.reduced.width;
   const boxes = joinLineFragments(await paddle.detectBoxes(photo.reduced))
     .slice(0, MAX_LINE_COUNT)
     .map(box => fitBoxToText(photo.grey, scaleBox(box, scale)));
-
   const lines: LineDirections[] = [];
   for (const box of boxes) {
-    const forward = await readBox(box);
-    const isUpright =
-      !isVertical(box) && getConfidence(forward.reading) >= UPRIGHT_CONFIDENCE;
-    const backward = isUpright ? forward : await readBox(flipBox(box));
-    const isForwardBetter =
-      measureLegibility(forward) >= measureLegibility(backward);
-    lines.push({forward, best: isForwardBetter ? forward : backward});
+    lines.push(await readBothDirections(paddle, photo, box));
   }
   return lines;
 }

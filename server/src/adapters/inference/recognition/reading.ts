@@ -5,6 +5,8 @@ export interface Reading {
   probabilities: number[];
 }
 
+export const EMPTY_READING: Reading = {text: '', probabilities: []};
+
 export function getConfidence({probabilities}: Reading): number {
   const total = probabilities.reduce((sum, value) => sum + value, 0);
   return total / Math.max(1, probabilities.length);

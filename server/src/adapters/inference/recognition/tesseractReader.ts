@@ -48,7 +48,7 @@ function encodePgm({width, height, data}: Image): Buffer {
   return Buffer.concat([Buffer.from(`P5 ${width} ${height} 255\n`), data]);
 }
 
-/** Every character gets the confidence of its word. */
+/** A letter gets the confidence of its word, a space that of its better neighbour. */
 function convertPage(page: Tesseract.Page): Reading {
   const words = (page.blocks ?? [])
     .flatMap(block => block.paragraphs)
@@ -57,9 +57,10 @@ function convertPage(page: Tesseract.Page): Reading {
   return {
     text: words.map(word => word.text).join(' '),
     probabilities: words
-      .flatMap(({text, confidence}) =>
-        Array<number>(text.length + 1).fill(confidence / 100),
-      )
+      .flatMap(({text, confidence}, index) => [
+        ...Array<number>(text.length).fill(confidence / 100),
+        Math.max(confidence, words[index + 1]?.confidence ?? 0) / 100,
+      ])
       .slice(0, -1),
   };
 }

@@ -1,0 +1,70 @@
+import type {RecognizedLine} from '../adapters/inference/types.js';
+
+const MAX_CONTACT_COUNT = 3;
+const MIN_VOTE_COUNT = 2;
+/** The factor by which a contact has to outvote its rivals. */
+const MIN_VOTE_RATIO = 2;
+/** A contact on this many lines is the text of tear-off strips. */
+const MIN_REPETITION_COUNT = 3;
+
+type ContactFinder = (text: string) => string[];
+
+/** Each ballot lists the contacts that one reading of the line contains. */
+function countBallots(ballots: string[][]): string[] {
+  return [...new Set(ballots.flat())].filter(candidate => {
+    const supportingBallots = ballots.filter(ballot =>
+      ballot.includes(candidate),
+    );
+    // A line can hold several contacts, which are no rivals of each other.
+    const compatibleContacts = supportingBallots.flat();
+    const opposingBallots = ballots.filter(ballot =>
+      ballot.some(contact => !compatibleContacts.includes(contact)),
+    );
+    return (
+      supportingBallots.length >= Math.min(MIN_VOTE_COUNT, ballots.length) &&
+      supportingBallots.length >= MIN_VOTE_RATIO * opposingBallots.length
+    );
+  });
+}
+
+/** A line of one word can be the label of the next line: REGON, Tel. */
+function getLabel(previousLine: RecognizedLine | undefined): string {
+  const text = previousLine?.text ?? '';
+  return /^\p{L}+[.:]*$/u.test(text) ? `${text} ` : '';
+}
+
+function isMisreadingOf(contact: string, other: string): boolean {
+  const differences = [...contact].filter(
+    (character, index) => character !== other[index],
+  );
+  return differences.length === 1;
+}
+
+/** Returns the contacts that the readings agree on. Doubtful ones are dropped. */
+export function selectContacts(
+  lines: RecognizedLine[],
+  findContacts: ContactFinder,
+): string[] {
+  const occurrences = lines.flatMap((line, index) =>
+    countBallots(
+      (line.readings ?? [line.text]).map(text =>
+        findContacts(getLabel(lines[index - 1]) + text),
+      ),
+    ),
+  );
+  const countLines = (contact: string): number =>
+    occurrences.filter(occurrence => occurrence === contact).length;
+  const contacts = [...new Set(occurrences)];
+
+  return contacts
+    .filter(
+      contact =>
+        !contacts.some(
+          other =>
+            isMisreadingOf(contact, other) &&
+            countLines(other) >= MIN_REPETITION_COUNT &&
+            countLines(other) > countLines(contact),
+        ),
+    )
+    .slice(0, MAX_CONTACT_COUNT);
+}
