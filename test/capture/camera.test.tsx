@@ -1,0 +1,146 @@
+import {focusManager} from '@tanstack/react-query';
+import {act, screen, waitFor} from '@testing-library/react-native';
+
+import {createGpsJpeg} from '../support/createGpsJpeg';
+import {readFormField} from '../support/FakeActionServer';
+import {createTestApp, renderApp} from '../support/renderApp';
+import {
+  createCaptureApp,
+  listUploads,
+  openCamera,
+  photographSign,
+  pressButton,
+  waitForValue,
+} from './captureSteps';
+
+const PICKED_URI = 'file:///cache/picked.jpg';
+const PLACE_PIN_LABEL = 'Where is the sign? Place the pin';
+
+afterEach(() => act(() => focusManager.setFocused(undefined)));
+
+test('a guest is invited to sign in', async () => {
+  renderApp(await createTestApp());
+
+  await openCamera();
+
+  expect(await screen.findByText('Spotted a hiring sign?')).toBeOnTheScreen();
+});
+
+test('the photo is taken with the flash once it is turned on', async () => {
+  const app = await createCaptureApp();
+  renderApp(app);
+  await openCamera();
+
+  await pressButton('Turn flash on');
+  await pressButton('Take photo');
+
+  await screen.findByRole('heading', {name: 'Review & publish'});
+  expect(app.adapters.device.captures).toEqual([{isFlashOn: true}]);
+});
+
+test('the camera stops in the background', async () => {
+  renderApp(await createCaptureApp());
+  await openCamera();
+  await screen.findByTestId('viewfinder');
+
+  act(() => focusManager.setFocused(false));
+
+  expect(screen.queryByTestId('viewfinder')).not.toBeOnTheScreen();
+});
+
+test('the camera stops behind Review', async () => {
+  renderApp(await createCaptureApp());
+
+  await photographSign();
+
+  expect(
+    screen.queryByTestId('viewfinder', {includeHiddenElements: true}),
+  ).toBeNull();
+});
+
+test('the first visit asks for the camera', async () => {
+  renderApp(await createCaptureApp({permissions: {camera: 'requestable'}}));
+
+  await openCamera();
+
+  expect(await screen.findByTestId('viewfinder')).toBeOnTheScreen();
+});
+
+test('a blocked camera leads to the system settings', async () => {
+  const app = await createCaptureApp({permissions: {camera: 'blocked'}});
+  renderApp(app);
+  await openCamera();
+
+  await pressButton('Open phone settings');
+
+  expect(app.adapters.device.settingsOpenCount).toBe(1);
+});
+
+test("without the camera, a gallery photo is published at the photo's position", async () => {
+  const app = await createCaptureApp({
+    permissions: {camera: 'blocked'},
+    photoBytes: new Map([[PICKED_URI, createGpsJpeg({lat: 52.25, lng: 21})]]),
+  });
+  renderApp(app);
+  await openCamera();
+
+  await pressButton('Pick from gallery');
+  await waitForValue('Title', 'Barista wanted');
+  await pressButton('Publish');
+
+  await waitFor(() => expect(listUploads(app)).toHaveLength(1));
+  expect(readFormField(listUploads(app)[0], 'lat')).toBe('52.25');
+});
+
+test('a gallery photo whose position is 0, 0 asks for a pin', async () => {
+  const photoBytes = new Map([[PICKED_URI, createGpsJpeg({lat: 0, lng: 0})]]);
+  renderApp(await createCaptureApp({photoBytes}));
+  await openCamera();
+
+  await pressButton('Pick from gallery');
+
+  expect(await screen.findByText(PLACE_PIN_LABEL)).toBeOnTheScreen();
+});
+
+test('an unreadable file is explained and leaves no photo behind', async () => {
+  const app = await createCaptureApp();
+  app.adapters.photos.compress = () => Promise.reject(new Error('No image'));
+  renderApp(app);
+  await openCamera();
+
+  await pressButton('Pick from gallery');
+
+  expect(await screen.findByText(/can’t open that file/)).toBeOnTheScreen();
+  expect(app.adapters.device.storedPhotos.size).toBe(0);
+});
+
+test('the system camera takes over when the in-app one cannot start', async () => {
+  renderApp(await createCaptureApp({cameraPhoto: null}));
+  await openCamera();
+
+  await pressButton('Open phone camera');
+
+  await waitForValue('Title', 'Barista wanted');
+});
+
+test('an inaccurate fix asks the user to check the pin', async () => {
+  renderApp(await createCaptureApp({accuracyMeters: 250}));
+
+  await photographSign();
+
+  expect(await screen.findByText(/Please check the pin/)).toBeOnTheScreen();
+});
+
+test('without location, publishing needs a pin', async () => {
+  const app = await createCaptureApp({permissions: {location: 'blocked'}});
+  renderApp(app);
+  await photographSign();
+  await waitForValue('Title', 'Barista wanted');
+
+  await pressButton('Publish');
+
+  expect(
+    await screen.findByText('Place the pin where you saw the sign.'),
+  ).toBeOnTheScreen();
+  expect(listUploads(app)).toEqual([]);
+});
