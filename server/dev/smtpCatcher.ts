@@ -9,7 +9,7 @@ export interface CaughtMail extends MailMessage {
   code: string | null;
 }
 
-export interface SmtpCatcher {
+interface SmtpCatcher {
   port: number;
   stop(): Promise<void>;
 }

@@ -68,9 +68,9 @@ const ERRORS = {
   ],
 } as const;
 
-export type ErrorCode = keyof typeof ERRORS;
+type ErrorCode = keyof typeof ERRORS;
 
-export const fieldErrorCodeSchema = z
+const fieldErrorCodeSchema = z
   .enum([
     'required',
     'invalid',
@@ -101,7 +101,7 @@ export const errorBodySchema = z
       .describe('Equal to the Retry-After header.'),
   })
   .meta({id: 'ErrorBody'});
-export type ErrorBody = z.infer<typeof errorBodySchema>;
+type ErrorBody = z.infer<typeof errorBodySchema>;
 
 interface ApiErrorDetails {
   message?: string;

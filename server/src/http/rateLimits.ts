@@ -22,9 +22,9 @@ export const RATE_LIMITS = {
   uploadsPerUser: {points: 300, duration: HOUR_SECONDS},
 };
 
-export type RateLimitName = keyof typeof RATE_LIMITS;
+type RateLimitName = keyof typeof RATE_LIMITS;
 
-export interface ConsumedPoint {
+interface ConsumedPoint {
   /** Returns the point, for a limit that counts only failures or only successes. */
   refund(): Promise<void>;
 }

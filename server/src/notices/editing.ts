@@ -4,13 +4,12 @@ import {ApiError, assertNoFieldErrors} from '../http/errors.js';
 import {findOffensiveFields} from '../http/offensiveFields.js';
 import {getCurrencyCode} from '../ocr/photoLocale.js';
 import {haveSameContacts, normalizeContacts} from './contacts.js';
+import {deleteOpenVotes, saveContent} from './contentRepository.js';
 import {publishNoticeEvent} from './events.js';
 import {
-  deleteOpenVotes,
   type NoticeContent,
   type NoticeRecord,
   recountNotice,
-  saveContent,
 } from './repository.js';
 import type {Notice, NoticeUpdate} from './schemas.js';
 import {getNotice, lockVisibleNotice} from './service.js';

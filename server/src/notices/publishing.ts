@@ -16,11 +16,8 @@ import {lockCallerProfile} from '../profiles/service.js';
 import {computeContentHash} from '../utils/hashes.js';
 import {resolvePerformedAt} from '../xp/service.js';
 import {normalizeContacts} from './contacts.js';
-import {
-  findNoticeByIdempotencyKey,
-  insertNotice,
-  type NoticeContent,
-} from './repository.js';
+import {findNoticeByIdempotencyKey, insertNotice} from './contentRepository.js';
+import type {NoticeContent} from './repository.js';
 import type {NewNotice, Notice} from './schemas.js';
 import {getNotice} from './service.js';
 

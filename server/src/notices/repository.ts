@@ -53,16 +53,6 @@ export interface NoticeRecord extends NoticeColumns {
   performedAt: Date;
 }
 
-interface NewNoticeRecord extends NoticeContent {
-  posterId: string;
-  idempotencyKey: string;
-  photoKey: string;
-  thumbKey: string;
-  photoHash: string;
-  performedAt: Date;
-  createdAt: Date;
-}
-
 const COMMON_COLUMNS = `notice.id, notice.poster_id AS "posterId", notice.title, notice.body,
   notice.business_name AS "businessName", notice.category, notice.phones, notice.emails, notice.lat, notice.lng,
   notice.currency, notice.photo_key AS "photoKey", notice.status, notice.rejection_reason AS "rejectionReason",
@@ -73,7 +63,7 @@ const COMMON_COLUMNS = `notice.id, notice.poster_id AS "posterId", notice.title,
 const RECORD_COLUMNS = `${COMMON_COLUMNS}, notice.thumb_key AS "thumbKey", notice.photo_hash AS "photoHash",
   notice.status_before_hidden AS "statusBeforeHidden", notice.performed_at AS "performedAt"`;
 
-export const NOTICES_WITH_POSTERS =
+const NOTICES_WITH_POSTERS =
   'notices notice JOIN profiles poster ON poster.id = notice.poster_id';
 
 /** Returns the select list of a NoticeRow, over the aliases `notice` and `poster`. `viewerId` is an SQL expression. */
@@ -195,18 +185,6 @@ export function lockOverdueNotices(
   );
 }
 
-export function findNoticeByIdempotencyKey(
-  database: Database,
-  posterId: string,
-  key: string,
-): Promise<{id: string} | null> {
-  return queryOptionalRow(
-    database,
-    'SELECT id FROM notices WHERE poster_id = $1 AND idempotency_key = $2',
-    [posterId, key],
-  );
-}
-
 /** Finds the photo of any notice whose poster's account exists. */
 export function findPhotoKeys(
   database: Database,
@@ -221,84 +199,6 @@ export function findPhotoKeys(
     database,
     `SELECT photo_key AS "photoKey", thumb_key AS "thumbKey", status, suspended_at IS NOT NULL AS "isPosterSuspended"
      FROM ${NOTICES_WITH_POSTERS} WHERE notice.id = $1 AND poster.deleted_at IS NULL`,
-    [noticeId],
-  );
-}
-
-function listContentValues(content: NoticeContent): unknown[] {
-  const {
-    title,
-    body,
-    businessName,
-    category,
-    phones,
-    emails,
-    lat,
-    lng,
-    currency,
-  } = content;
-  return [
-    title,
-    body,
-    businessName,
-    category,
-    phones,
-    emails,
-    lat,
-    lng,
-    currency,
-  ];
-}
-
-export function insertNotice(
-  transaction: Transaction,
-  notice: NewNoticeRecord,
-): Promise<{id: string}> {
-  const {
-    posterId,
-    idempotencyKey,
-    photoKey,
-    thumbKey,
-    photoHash,
-    performedAt,
-    createdAt,
-  } = notice;
-  return queryRow(
-    transaction,
-    `INSERT INTO notices (title, body, business_name, category, phones, emails, lat, lng, currency,
-       poster_id, idempotency_key, photo_key, thumb_key, photo_hash, performed_at, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16) RETURNING id`,
-    [
-      ...listContentValues(notice),
-      posterId,
-      idempotencyKey,
-      photoKey,
-      thumbKey,
-      photoHash,
-      performedAt,
-      createdAt,
-    ],
-  );
-}
-
-export async function saveContent(
-  transaction: Transaction,
-  noticeId: string,
-  content: NoticeContent,
-): Promise<void> {
-  await transaction.query(
-    `UPDATE notices SET (title, body, business_name, category, phones, emails, lat, lng, currency)
-       = ($1, $2, $3, $4, $5, $6, $7, $8, $9) WHERE id = $10`,
-    [...listContentValues(content), noticeId],
-  );
-}
-
-export async function deleteOpenVotes(
-  transaction: Transaction,
-  noticeId: string,
-): Promise<void> {
-  await transaction.query(
-    `DELETE FROM votes WHERE notice_id = $1 AND value = 'open'`,
     [noticeId],
   );
 }

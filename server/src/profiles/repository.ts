@@ -27,7 +27,7 @@ export interface ProfileRow {
   createdAt: Date;
 }
 
-export interface DailyCounter {
+interface DailyCounter {
   day: string;
   timeZone: string;
   count: number;

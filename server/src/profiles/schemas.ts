@@ -21,7 +21,6 @@ export type Rank = z.infer<typeof rankSchema>;
 export const publicProfileSchema = z
   .object({id: uuid, displayName: z.string().nullable(), rank: rankSchema})
   .meta({id: 'PublicProfile'});
-export type PublicProfile = z.infer<typeof publicProfileSchema>;
 
 export const profileSchema = z
   .object({
