@@ -137,3 +137,9 @@ body > div[style*='safe-area-inset-top'] {
   border-radius: 44px;
   background: #fff;
 }
+
+/* A phone draws no focus ring around a text field. */
+input,
+textarea {
+  outline: none;
+}

@@ -58,7 +58,7 @@ export default function TextField({
             onBlur?.(event);
           }}
           className={mergeClassNames(
-            'min-h-12 min-w-0 flex-1 py-3 pl-0 font-regular text-[16px] text-primary outline-0',
+            'min-h-12 min-w-0 flex-1 py-3 pl-0 font-regular text-[16px] text-primary',
             !trailing && 'pr-3.5',
             inputProps.multiline && 'min-h-28',
             className,
