@@ -6,7 +6,7 @@ import {mergeClassNames} from '@/utils/mergeClassNames';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
-interface SegmentedControlProps<Value extends string> {
+interface SegmentedControlProps<Value extends string | number> {
   role: 'tablist' | 'radiogroup';
   label: string;
   options: readonly Value[];
@@ -15,7 +15,7 @@ interface SegmentedControlProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-export default function SegmentedControl<Value extends string>({
+export default function SegmentedControl<Value extends string | number>({
   role,
   label,
   options,
@@ -40,7 +40,7 @@ export default function SegmentedControl<Value extends string>({
             className="min-h-11 flex-1 px-0.5 py-1">
             <View
               className={mergeClassNames(
-                'grow justify-center rounded-[9px] border border-transparent px-1',
+                'grow justify-center rounded-[9px] border border-transparent',
                 isSelected && 'border-border bg-white',
               )}>
               <AppText

@@ -2,6 +2,7 @@ import {useQueryClient} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {hideLeaderboardName} from '@/account/hideLeaderboardName';
 import {useApi} from '@/api/ApiContext';
 import {blockUser, type PublicProfile} from '@/api/generated/api';
 import {purgeBlockedUser} from '@/realtime/purgeBlockedUser';
@@ -33,6 +34,7 @@ export default function BlockUserSheet({
       isDestructive
       onConfirm={async () => {
         await blockUser(user.id, api);
+        hideLeaderboardName(queryClient, user.id);
         purgeBlockedUser(queryClient, user.id);
       }}
       onSuccess={onBlocked}

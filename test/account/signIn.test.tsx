@@ -156,13 +156,11 @@ test('a new code can be requested after the delay', async () => {
 
 test('a code that was mailed moments ago can still be entered', async () => {
   const {server} = await renderGuestApp();
-  server
-    .onPost('/auth/code')
-    .reply(429, {
-      code: 'codeResendTooSoon',
-      message: 'too soon',
-      retryAfterSeconds: 40,
-    });
+  server.onPost('/auth/code').reply(429, {
+    code: 'codeResendTooSoon',
+    message: 'too soon',
+    retryAfterSeconds: 40,
+  });
   await openSignIn();
 
   await requestCode();

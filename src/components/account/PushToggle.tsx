@@ -23,6 +23,7 @@ export default function PushToggle({
 }: PushToggleProps): ReactElement {
   const {t} = useTranslation();
   const [isEnabled, setIsEnabled] = useProfilePreference(profile, name);
+  const isOn = isEnabled && isPermitted;
   const label = t(`notifications.push.${name}`);
 
   async function changeValue(value: boolean): Promise<void> {
@@ -33,12 +34,16 @@ export default function PushToggle({
 
   return (
     <View className="min-h-11 flex-row items-center gap-3">
-      <AppText aria-hidden variant="subtitle" className="flex-1 font-semibold">
+      <AppText
+        aria-hidden
+        variant="subtitle"
+        onPress={() => void changeValue(!isOn)}
+        className="flex-1 py-3 font-semibold">
         {label}
       </AppText>
       <Switch
         aria-label={label}
-        value={isEnabled && isPermitted}
+        value={isOn}
         onValueChange={changeValue}
         trackColor={{false: color.disabled, true: color.brand}}
         thumbColor={color.white}

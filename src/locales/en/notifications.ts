@@ -9,7 +9,7 @@ export default {
     title: 'Nothing new yet',
     description:
       'New jobs near your home area and replies to your signs show up here.',
-    action: 'Set your home area',
+    action: 'Check your home area',
   },
   kind: {
     nearbyNotice: 'New job near you',

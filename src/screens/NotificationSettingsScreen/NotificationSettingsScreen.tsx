@@ -2,7 +2,7 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 
-import NotificationRadiusChips from '@/components/account/NotificationRadiusChips';
+import NotificationRadiusField from '@/components/account/NotificationRadiusField';
 import ProfileGate from '@/components/account/ProfileGate';
 import PushSettingsCard from '@/components/account/PushSettingsCard';
 import CityPicker from '@/components/CityPicker';
@@ -43,7 +43,7 @@ export default function NotificationSettingsScreen(): ReactElement {
         {profile => (
           <ScrollView contentContainerClassName="gap-5 px-5 pb-6 pt-1">
             <PushSettingsCard profile={profile} />
-            <NotificationRadiusChips profile={profile} />
+            <NotificationRadiusField profile={profile} />
             <HomeSection
               profile={profile}
               onChooseCity={() => setIsChoosingCity(true)}

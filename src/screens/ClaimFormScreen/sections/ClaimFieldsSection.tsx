@@ -7,10 +7,9 @@ import {type Notice, ProofType} from '@/api/generated/api';
 import AppText from '@/components/AppText';
 import ControlledTextField from '@/components/form/ControlledTextField';
 import {emailInputProps} from '@/components/form/emailInputProps';
-import FieldLabel from '@/components/form/FieldLabel';
+import SegmentedField from '@/components/form/SegmentedField';
 import FormScrollView from '@/components/form/FormScrollView';
 import NoticeThumbnail from '@/components/notice/NoticeThumbnail';
-import SegmentedControl from '@/components/SegmentedControl';
 
 import type {ClaimValues} from '../claimFormSchema';
 import ProofPhotoField from '../components/ProofPhotoField';
@@ -59,17 +58,13 @@ export default function ClaimFieldsSection({
         label={t('claims.form.role')}
         placeholder={t('claims.form.rolePlaceholder')}
       />
-      <View className="gap-1.5">
-        <FieldLabel label={t('claims.form.proof')} />
-        <SegmentedControl
-          role="radiogroup"
-          label={t('claims.form.proof')}
-          options={PROOF_TYPES}
-          getOptionLabel={option => t(`claims.form.proofType.${option}`)}
-          value={proofType.value}
-          onChange={proofType.onChange}
-        />
-      </View>
+      <SegmentedField
+        label={t('claims.form.proof')}
+        options={PROOF_TYPES}
+        getOptionLabel={option => t(`claims.form.proofType.${option}`)}
+        value={proofType.value}
+        onChange={proofType.onChange}
+      />
       {proofType.value === 'email' ? (
         <ControlledTextField
           {...emailInputProps}

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {getErrorMessage, hasErrorCode} from '@/api/errors';
 import {
@@ -85,14 +86,29 @@ export default function NewPasswordSection({
           {t('settings.password.description')}
         </AppText>
         {isCurrentPasswordNeeded && (
-          <PasswordField
-            control={form.control}
-            name="currentPassword"
-            label={t('settings.password.current')}
-            autoComplete="current-password"
-            enterKeyHint="next"
-            onSubmitEditing={() => form.setFocus('password')}
-          />
+          <View>
+            {' '}
+            <PasswordField
+              control={form.control}
+              name="currentPassword"
+              label={t('settings.password.current')}
+              autoComplete="current-password"
+              enterKeyHint="next"
+              onSubmitEditing={() => form.setFocus('password')}
+            />{' '}
+            <Button
+              variant="link"
+              className="self-end px-0"
+              label={t('auth.password.forgot')}
+              isLoading={emailCode.isPending}
+              onPress={() =>
+                emailCode.mutate(email, {
+                  onSuccess: onCodeSent,
+                  onError: showError,
+                })
+              }
+            />
+          </View>
         )}
         <PasswordField
           control={form.control}
@@ -103,19 +119,6 @@ export default function NewPasswordSection({
           enterKeyHint="done"
           onSubmitEditing={savePassword}
         />
-        {isCurrentPasswordNeeded && (
-          <Button
-            variant="link"
-            label={t('auth.password.forgot')}
-            isLoading={emailCode.isPending}
-            onPress={() =>
-              emailCode.mutate(email, {
-                onSuccess: onCodeSent,
-                onError: showError,
-              })
-            }
-          />
-        )}
       </FormScrollView>
       <SubmitBar
         label={t('common.save')}

@@ -15,6 +15,8 @@ import {color} from '@/constant/theme';
 import RankProgress from '../components/RankProgress';
 import SettingsButton from '../components/SettingsButton';
 
+const MAX_TITLE_NAME_LENGTH = 12;
+
 /** `profile` is undefined for a guest, and until it has loaded. */
 export default function HeaderSection({
   profile,
@@ -38,6 +40,7 @@ export default function HeaderSection({
   }
 
   const name = profile.displayName;
+  const isNameLong = name === null || name.length > MAX_TITLE_NAME_LENGTH;
   const rankName = t(`common.rank.${profile.rank}`);
   return (
     <BrandHeader>
@@ -52,9 +55,9 @@ export default function HeaderSection({
           <View className="flex-1 gap-0.5">
             <View className="flex-row items-center gap-2">
               <AppText
-                variant="title"
+                variant={isNameLong ? 'heading' : 'title'}
                 color="white"
-                numberOfLines={1}
+                numberOfLines={2}
                 className="shrink">
                 {name ?? t('profile.addName')}
               </AppText>

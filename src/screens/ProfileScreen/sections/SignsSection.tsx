@@ -1,6 +1,5 @@
 import {useNavigation, useScrollToTop} from '@react-navigation/native';
 import {useAtomValue} from 'jotai';
-import Camera from 'lucide-react-native/icons/camera';
 import Send from 'lucide-react-native/icons/send';
 import Store from 'lucide-react-native/icons/store';
 import {type ReactElement, useRef, useState} from 'react';
@@ -9,14 +8,13 @@ import {type FlatList, View} from 'react-native';
 
 import type {Notice, Profile} from '@/api/generated/api';
 import {listItems} from '@/api/paging';
-import CameraIllustration from '@/assets/illustrations/camera.svg';
 import AppText from '@/components/AppText';
-import EmptyState from '@/components/EmptyState';
 import MenuRow from '@/components/MenuRow';
 import QueryList from '@/components/QueryList';
 import {useProfile} from '@/hooks/useProfile';
 import {draftsAtom, queuedActionsAtom} from '@/offline/outboxAtoms';
 
+import FirstSignPrompt from '../components/FirstSignPrompt';
 import MyNoticeMenu from '../components/MyNoticeMenu';
 import MyNoticeRow from '../components/MyNoticeRow';
 import UnsentSignRow from '../components/UnsentSignRow';
@@ -104,20 +102,7 @@ export default function SignsSection({
         skeleton="thumbnail"
         header={header}
         onRefresh={() => Promise.all([refetchProfile(), query.refetch()])}
-        emptyState={
-          signCount > 0 ? null : (
-            <EmptyState
-              illustration={CameraIllustration}
-              title={t('profile.signs.empty')}
-              description={t('profile.signs.emptyDescription')}
-              action={{
-                label: t('common.tab.Capture'),
-                icon: Camera,
-                onPress: () => navigation.navigate('Main', {screen: 'Capture'}),
-              }}
-            />
-          )
-        }
+        emptyState={signCount > 0 ? null : <FirstSignPrompt />}
       />
       {menu && (
         <MyNoticeMenu

@@ -5,9 +5,8 @@ import {View} from 'react-native';
 
 import {distanceUnitAtom, languageAtom} from '@/atoms/preferences';
 import {userIdAtom} from '@/atoms/session';
-import NotificationRadiusChips from '@/components/account/NotificationRadiusChips';
-import FieldLabel from '@/components/form/FieldLabel';
-import SegmentedControl from '@/components/SegmentedControl';
+import NotificationRadiusField from '@/components/account/NotificationRadiusField';
+import SegmentedField from '@/components/form/SegmentedField';
 import {useProfile} from '@/hooks/useProfile';
 import {LANGUAGE_NAMES, LANGUAGES} from '@/locales/languages';
 import type {DistanceUnit} from '@/utils/distance';
@@ -22,31 +21,23 @@ export default function PreferencesSection(): ReactElement {
   const [distanceUnit, setDistanceUnit] = useAtom(distanceUnitAtom);
   return (
     <View className="gap-4 px-5 pb-4 pt-2">
-      <View className="gap-1.5">
-        <FieldLabel label={t('settings.language')} />
-        <SegmentedControl
-          role="radiogroup"
-          label={t('settings.language')}
-          options={LANGUAGES}
-          getOptionLabel={option => LANGUAGE_NAMES[option]}
-          value={language}
-          onChange={setLanguage}
-        />
-      </View>
+      <SegmentedField
+        label={t('settings.language')}
+        options={LANGUAGES}
+        getOptionLabel={option => LANGUAGE_NAMES[option]}
+        value={language}
+        onChange={setLanguage}
+      />
       {isSignedIn && (
-        <View className="gap-1.5">
-          <FieldLabel label={t('settings.distanceUnit')} />
-          <SegmentedControl
-            role="radiogroup"
-            label={t('settings.distanceUnit')}
-            options={DISTANCE_UNITS}
-            getOptionLabel={option => t(`settings.unit.${option}`)}
-            value={distanceUnit}
-            onChange={setDistanceUnit}
-          />
-        </View>
+        <SegmentedField
+          label={t('settings.distanceUnit')}
+          options={DISTANCE_UNITS}
+          getOptionLabel={option => t(`settings.unit.${option}`)}
+          value={distanceUnit}
+          onChange={setDistanceUnit}
+        />
       )}
-      {profile && <NotificationRadiusChips profile={profile} />}
+      {profile && <NotificationRadiusField profile={profile} />}
     </View>
   );
 }

@@ -2,14 +2,13 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Profile} from '@/api/generated/api';
-import Chip from '@/components/Chip';
-import ChipGroup from '@/components/form/ChipGroup';
+import SegmentedField from '@/components/form/SegmentedField';
 import {useFormatters} from '@/hooks/useFormatters';
 import {useProfilePreference} from '@/hooks/useProfilePreference';
 
 const RADIUS_OPTIONS_KM = [1, 3, 5, 10, 25];
 
-export default function NotificationRadiusChips({
+export default function NotificationRadiusField({
   profile,
 }: {
   profile: Profile;
@@ -21,16 +20,12 @@ export default function NotificationRadiusChips({
     'notifyRadiusKm',
   );
   return (
-    <ChipGroup role="radiogroup" label={t('notifications.settings.radius')}>
-      {RADIUS_OPTIONS_KM.map(option => (
-        <Chip
-          key={option}
-          role="radio"
-          label={formatRadius(option)}
-          isSelected={option === radiusKm}
-          onPress={() => setRadiusKm(option)}
-        />
-      ))}
-    </ChipGroup>
+    <SegmentedField
+      label={t('notifications.settings.radius')}
+      options={RADIUS_OPTIONS_KM}
+      getOptionLabel={formatRadius}
+      value={radiusKm}
+      onChange={setRadiusKm}
+    />
   );
 }
