@@ -15,6 +15,17 @@ function serializePermissions(): string {
   return JSON.stringify(getSettings().permissions);
 }
 
+/** react-native-web derives AppState from the document's visibility. */
+function simulateAppSwitch(): void {
+  Object.defineProperty(document, 'visibilityState', {
+    value: 'hidden',
+    configurable: true,
+  });
+  document.dispatchEvent(new Event('visibilitychange'));
+  Reflect.deleteProperty(document, 'visibilityState');
+  document.dispatchEvent(new Event('visibilitychange'));
+}
+
 export async function requestPermission(
   name: PermissionName,
 ): Promise<PermissionStatus> {
@@ -29,11 +40,10 @@ export function createBrowserPermissions(): PermissionsAdapter {
   let knownPermissions = serializePermissions();
 
   // On a phone, a permission changes while the app is in the background.
-  // react-native-web reports this event as a return to the foreground.
   subscribeToSettings(() => {
     if (serializePermissions() !== knownPermissions) {
       knownPermissions = serializePermissions();
-      document.dispatchEvent(new Event('visibilitychange'));
+      simulateAppSwitch();
     }
   });
 
