@@ -108,18 +108,20 @@ test('an offline vote counts once after two online events and a restart before t
 }) => {
   const page = await openPhone({user: voter});
   await voteOffline(page);
-  // The server receives each request, and the app never gets the response.
-  await page.route('**/vote', async route => {
-    await route.fetch();
+  // Until the restart, the server gets each request and the app no response.
+  let hasRestarted = false;
+  page.once('framenavigated', () => {
+    hasRestarted = true;
   });
+  await page.route('**/vote', route =>
+    hasRestarted ? route.fallback() : route.fetch(),
+  );
 
   await updateDevice(page, {isOnline: true});
   await expect.poll(() => countStoredRows(server)).toMatchObject({votes: 1});
   await updateDevice(page, {isOnline: false});
   await updateDevice(page, {isOnline: true});
-  await page.goto('about:blank');
-  await page.unrouteAll({behavior: 'ignoreErrors'});
-  await page.goBack();
+  await page.reload();
   await getNoticeCard(page, notice.title).click();
 
   await expectDeliveredVote(page);

@@ -22,7 +22,7 @@ export default {
     },
   },
   location: {
-    title: 'Find the jobs closest to you',
+    title: 'Find jobs close to you',
     description:
       'Vitrina uses your location to find signs nearby, and only while the app is open. Other people never see where you are.',
     use: 'Use my location',

@@ -45,15 +45,17 @@ export default function PhotoSection({
               ),
           )}
           {/* Keeps the white status bar legible over a bright photo. */}
-          <Svg width="100%" height={top * 2}>
-            <Defs>
-              <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-                <Stop offset="0" stopColor={color.black} stopOpacity={0.55} />
-                <Stop offset="1" stopColor={color.black} stopOpacity={0} />
-              </LinearGradient>
-            </Defs>
-            <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-          </Svg>
+          <View>
+            <Svg width="100%" height={top * 2}>
+              <Defs>
+                <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+                  <Stop offset="0" stopColor={color.black} stopOpacity={0.55} />
+                  <Stop offset="1" stopColor={color.black} stopOpacity={0} />
+                </LinearGradient>
+              </Defs>
+              <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+            </Svg>
+          </View>
           <View className="absolute bottom-9 right-5 size-8 items-center justify-center rounded-full bg-black/60">
             <Maximize2 size={16} color={color.white} />
           </View>
