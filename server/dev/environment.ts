@@ -13,6 +13,9 @@ export function loadDevelopmentConfiguration(): Configuration {
     }
   }
   const configuration = readConfiguration(process.env);
+  if ('S3_BUCKET' in configuration) {
+    return configuration;
+  }
   return {
     ...configuration,
     MEDIA_DIRECTORY: resolve(SERVER_DIRECTORY, configuration.MEDIA_DIRECTORY),

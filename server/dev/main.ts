@@ -41,7 +41,7 @@ async function runDevelopmentServer(): Promise<void> {
     cors({exposedHeaders: ['Retry-After'], maxAge: 600}),
     createApp(dependencies),
   );
-  await serveUntilSignal(dependencies, app, configuration.PORT, () =>
+  await serveUntilSignal(dependencies, app, configuration, () =>
     console.log(`Server: ${configuration.PUBLIC_URL}`),
   );
   inbox.close();

@@ -6,7 +6,7 @@ const databaseEnvironmentSchema = z.object({
     .regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
 });
 
-const environmentSchema = databaseEnvironmentSchema.extend({
+const commonEnvironmentSchema = databaseEnvironmentSchema.extend({
   PORT: z.coerce.number().int().min(1).max(65_535),
   PUBLIC_URL: z
     .url({protocol: /^https?$/})
@@ -14,7 +14,7 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   AUTH_SECRET: z.string().min(32),
   SMTP_URL: z.url({protocol: /^smtps?$/}),
   MAIL_FROM: z.string().includes('@'),
-  MEDIA_DIRECTORY: z.string(),
+  LISTEN_HOST: z.string().optional(),
   CONTACT_EMAIL: z.email().optional(),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(20),
@@ -23,7 +23,20 @@ const environmentSchema = databaseEnvironmentSchema.extend({
     .default('info'),
 });
 
-export type Configuration = z.infer<typeof environmentSchema>;
+const diskEnvironmentSchema = z.object({MEDIA_DIRECTORY: z.string()});
+
+const s3EnvironmentSchema = z.object({
+  S3_BUCKET: z.string(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ENDPOINT: z.url({protocol: /^https?$/}).optional(),
+  S3_ACCESS_KEY_ID: z.string(),
+  S3_SECRET_ACCESS_KEY: z.string(),
+});
+
+export type S3Configuration = z.infer<typeof s3EnvironmentSchema>;
+
+export type Configuration = z.infer<typeof commonEnvironmentSchema> &
+  (z.infer<typeof diskEnvironmentSchema> | S3Configuration);
 
 /** The part of the configuration that routes and jobs read. */
 export interface Settings {
@@ -59,7 +72,15 @@ function parseEnvironment<Schema extends z.ZodObject>(
 export function readConfiguration(
   environment: NodeJS.ProcessEnv,
 ): Configuration {
-  return parseEnvironment(environmentSchema, environment);
+  return environment.S3_BUCKET
+    ? parseEnvironment(
+        commonEnvironmentSchema.extend(s3EnvironmentSchema.shape),
+        environment,
+      )
+    : parseEnvironment(
+        commonEnvironmentSchema.extend(diskEnvironmentSchema.shape),
+        environment,
+      );
 }
 
 export function readDatabaseUrl(environment: NodeJS.ProcessEnv): string {

@@ -2,6 +2,7 @@ import type {Logger} from 'pino';
 import {createInference} from './adapters/inference/createInference.js';
 import {createSmtpMailer} from './adapters/mail/smtpMailer.js';
 import {createDiskMediaStorage} from './adapters/media/diskMediaStorage.js';
+import {createS3MediaStorage} from './adapters/media/s3MediaStorage.js';
 import {createWebSocketPushGateway} from './adapters/push/webSocketPushGateway.js';
 import {type Configuration, getSettings} from './configuration.js';
 import {createPool} from './database/pool.js';
@@ -21,9 +22,10 @@ export async function createDependencies(
     logger,
     configuration.DATABASE_POOL_SIZE,
   );
-  const mediaStorage = await createDiskMediaStorage(
-    configuration.MEDIA_DIRECTORY,
-  );
+  const mediaStorage =
+    'S3_BUCKET' in configuration
+      ? await createS3MediaStorage(configuration)
+      : await createDiskMediaStorage(configuration.MEDIA_DIRECTORY);
   const inference = await createInference();
   return {
     settings: getSettings(configuration),

@@ -1,6 +1,7 @@
 import type {TaskList} from 'graphile-worker';
 import {purgeAccount} from './accountDeletion/jobs.js';
 import {applyClaimDecisions} from './claims/jobs.js';
+import {deleteExpiredRows, deleteOrphanedFiles} from './cleanup/jobs.js';
 import {
   type JobName,
   type JobPayloads,
@@ -27,7 +28,9 @@ const JOB_HANDLERS: JobHandlers = {
   applyPhotoDecision,
   applyReportDecisions,
   advanceAgeBrackets,
+  deleteExpiredRows,
   deleteMediaFiles,
+  deleteOrphanedFiles,
   expireNotices,
   moderateNotice,
   notifyNearbyUsers,
@@ -42,6 +45,8 @@ export const CRONTAB = `
 * * * * * expireNotices ?max=1
 * * * * * advanceAgeBrackets ?max=1
 */10 * * * * refreshReviewLinks ?max=1
+17 * * * * deleteExpiredRows ?max=1
+37 2 * * * deleteOrphanedFiles ?max=1
 * * * * * unlockAbandonedJobs ?max=1&priority=-1
 `;
 

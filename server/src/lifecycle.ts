@@ -1,4 +1,5 @@
 import type {RequestListener} from 'node:http';
+import type {Configuration} from './configuration.js';
 import type {ClosableDependencies} from './createDependencies.js';
 import {startJobRunner} from './jobRunner.js';
 import {startServer} from './server.js';
@@ -18,14 +19,14 @@ function waitForSignal(): Promise<void> {
 export async function serveUntilSignal(
   dependencies: ClosableDependencies,
   app: RequestListener,
-  port: number,
-  onListening: () => void,
+  {PORT, LISTEN_HOST}: Pick<Configuration, 'PORT' | 'LISTEN_HOST'>,
+  onListening: (port: number) => void,
 ): Promise<void> {
   const {logger} = dependencies;
   const signal = waitForSignal();
-  const server = await startServer(dependencies, app, port);
+  const server = await startServer(dependencies, app, PORT, LISTEN_HOST);
   const stopJobRunner = startJobRunner(dependencies);
-  onListening();
+  onListening(server.port);
 
   await signal;
   logger.info('Shutting down');

@@ -7,12 +7,14 @@ import {createLogger} from './logger.js';
 
 async function runServer(): Promise<void> {
   const configuration = readConfiguration(process.env);
-  const {PORT: port} = configuration;
   await assertDatabaseMigrated(configuration.DATABASE_URL);
   const logger = createLogger(configuration.LOG_LEVEL);
   const dependencies = await createDependencies(configuration, logger);
-  await serveUntilSignal(dependencies, createApp(dependencies), port, () =>
-    logger.info({port}, 'Listening'),
+  await serveUntilSignal(
+    dependencies,
+    createApp(dependencies),
+    configuration,
+    port => logger.info({port}, 'Listening'),
   );
 }
 

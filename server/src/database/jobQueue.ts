@@ -9,7 +9,9 @@ export interface JobPayloads {
     targetId: string;
   };
   advanceAgeBrackets: object;
+  deleteExpiredRows: object;
   deleteMediaFiles: {keys: string[]};
+  deleteOrphanedFiles: {shardIndex?: number};
   expireNotices: object;
   moderateNotice: {noticeId: string};
   notifyNearbyUsers: {noticeId: string};

@@ -3,6 +3,10 @@ import {enqueueJob} from '../database/jobQueue.js';
 import type {Dependencies} from '../dependencies.js';
 import {ApiError} from '../http/errors.js';
 
+export function isPhotoKey(key: string): boolean {
+  return /^[0-9a-f-]{36}\.jpg$/.test(key);
+}
+
 /** Returns the new key. Call it before the transaction; a file whose transaction fails is an orphan. */
 export async function storePhoto(
   {mediaStorage}: Dependencies,

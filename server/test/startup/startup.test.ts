@@ -29,6 +29,18 @@ describe('the configuration', () => {
     ).toThrow(/^(?!.*hunter2).*PORT.*AUTH_SECRET.*$/);
   });
 
+  it('takes an S3 bucket in place of MEDIA_DIRECTORY, and then needs its keys', () => {
+    expect(() =>
+      readConfiguration({
+        ...ENVIRONMENT,
+        MEDIA_DIRECTORY: '',
+        S3_BUCKET: 'photos',
+      }),
+    ).toThrow(
+      'Invalid configuration: S3_ACCESS_KEY_ID is not set; S3_SECRET_ACCESS_KEY is not set',
+    );
+  });
+
   it('derives the link base and the contact address', () => {
     expect(getSettings(readConfiguration(ENVIRONMENT))).toMatchObject({
       publicUrl: 'https://vitrina.example',

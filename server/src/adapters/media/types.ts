@@ -10,5 +10,6 @@ export interface MediaStorage {
   read(key: string): Promise<Buffer | null>;
   /** Succeeds when the key does not exist. */
   delete(key: string): Promise<void>;
-  list(): AsyncIterable<MediaFile>;
+  /** Yields the files whose key starts with `prefix`, in any order. */
+  list(prefix: string): AsyncIterable<MediaFile>;
 }
