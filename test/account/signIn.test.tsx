@@ -115,6 +115,19 @@ test.each([
   expect(await screen.findByRole('alert')).toHaveTextContent(expected);
 });
 
+test('a refused code is cleared, so that the next one can be entered', async () => {
+  const {server} = await renderGuestApp();
+  server
+    .onPost('/auth/verify')
+    .reply(400, {code: 'codeInvalid', message: 'codeInvalid'});
+  await openSignIn();
+
+  await signInByCode();
+
+  await screen.findByRole('alert');
+  expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('');
+});
+
 test('an unreachable server leaves the user a guest', async () => {
   const {server, adapters} = await renderGuestApp();
   server.onPost('/auth/verify').networkError();

@@ -1,12 +1,19 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 
 import type {LeaderboardEntry, Profile} from '@/api/generated/api';
 import {createAppStore} from '@/atoms/createAppStore';
 import {restoreSessionAtom} from '@/atoms/session';
 import {outboxAtom} from '@/offline/outboxAtoms';
 import {enqueueVoteAtom} from '@/offline/queue/actionAtoms';
+import type {PublishAction} from '@/offline/types';
 
-import {buildNotice, buildProfile} from '../support/fixtures';
+import {BUDAPEST, buildNotice, buildProfile} from '../support/fixtures';
 import type {MemoryDeviceOptions} from '../support/memoryDevice';
 import {createTestApp, renderApp, type TestApp} from '../support/renderApp';
 import {
@@ -50,6 +57,38 @@ describe('profile sync', () => {
         {timeZone: 'Europe/London'},
       ]),
     );
+  });
+});
+
+describe('notification settings', () => {
+  async function openNotificationSettings(): Promise<void> {
+    await pressButton('Notifications');
+    await pressButton('Notification settings');
+  }
+
+  test('a radius that cannot be saved reverts, with the cause', async () => {
+    const {server} = await renderSignedInApp();
+    server.onPatch('/me').networkError();
+    await openNotificationSettings();
+
+    fireEvent.press(await screen.findByRole('radio', {name: '10 km'}));
+
+    expect(await screen.findByText(/can’t reach Vitrina/)).toBeOnTheScreen();
+    expect(screen.getByRole('radio', {name: '5 km'})).toBeChecked();
+  });
+
+  test('the home origin can be the current position', async () => {
+    const app = await renderSignedInApp({position: {lat: 52.23, lng: 21.01}});
+    await openNotificationSettings();
+
+    await pressButton('Use my current location');
+
+    expect(
+      await screen.findByText('Your home area is saved.'),
+    ).toBeOnTheScreen();
+    expect(listRequestBodies(app, 'patch', '/me')).toEqual([
+      {homeLat: 52.23, homeLng: 21.01},
+    ]);
   });
 });
 
@@ -203,6 +242,30 @@ describe('profile and leaderboard', () => {
     ).toBeOnTheScreen();
   });
 
+  test('a queued sign is listed before the server has it', async () => {
+    const app = await createTestApp({profile, device: {isOnline: false}});
+    const action: PublishAction = {
+      type: 'publish',
+      id: 'action',
+      userId: profile.id,
+      performedAt: notice.createdAt,
+      state: {status: 'waiting'},
+      isDuplicateChecked: false,
+      values: {...notice, businessName: '', position: BUDAPEST},
+    };
+    createAppStore(app.adapters).set(outboxAtom, {
+      actions: [action],
+      drafts: [],
+    });
+    renderApp(app);
+
+    await openProfile();
+
+    expect(
+      screen.getByRole('button', {name: 'Barista wanted, Waiting to be sent'}),
+    ).toBeOnTheScreen();
+  });
+
   test('a blocked user keeps the position without the name', async () => {
     const app = await createTestApp({profile});
     const entry: LeaderboardEntry = {
@@ -256,10 +319,11 @@ describe('leaving', () => {
     await pressButton('Sign out');
     await screen.findByText('Sign out?');
 
-    screen
-      .getAllByRole('button', {name: 'Sign out'})
-      .slice(-1)
-      .forEach(button => fireEvent.press(button));
+    fireEvent.press(
+      within(screen.getByLabelText('Sign out?')).getByRole('button', {
+        name: 'Sign out',
+      }),
+    );
 
     await waitFor(() => expect(adapters.device.storedSecrets.size).toBe(0));
   });

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {CODE_LENGTH, normalizeCode} from '@/account/formSchemas';
-import {getErrorMessage} from '@/api/errors';
+import {getErrorMessage, isTransientError} from '@/api/errors';
 import MailIllustration from '@/assets/illustrations/mail.svg';
 import Button from '@/components/Button';
 import FormIntro from '@/components/form/FormIntro';
@@ -49,7 +49,13 @@ export default function CodeForm({
     } else if (!isSubmitting) {
       setIsSubmitting(true);
       void onSubmit(digits)
-        .catch(showError)
+        .catch((cause: unknown) => {
+          showError(cause);
+          // A full field would ignore the next code that is typed or pasted.
+          if (!isTransientError(cause)) {
+            setCode('');
+          }
+        })
         .finally(() => setIsSubmitting(false));
     }
   }
@@ -93,7 +99,7 @@ export default function CodeForm({
           autoFocus
           inputMode="numeric"
           autoComplete="one-time-code"
-          className="text-center font-bold text-[28px] tracking-[8px]"
+          className="text-center font-semibold text-[28px] tracking-[8px]"
         />
         <View>
           <ResendCodeButton

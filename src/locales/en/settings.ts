@@ -61,7 +61,7 @@ export default {
       },
       account: {
         title: 'With an account',
-        text: 'Your e-mail address, name, language, time zone, notification settings, a random id of this installation and your home area to about 1 km. Also your signs, votes, comments, XP, notifications, reports, blocks and claims. A password is kept only as a hash.',
+        text: 'Your e-mail address, name, language, time zone, notification settings, a random id of this installation and your home area to about 1 km. Also your signs, votes, comments, XP, notifications, reports, blocks and claims. A password is kept only as a hash. For a short time we also keep the text read from your photos and, to limit sign-in attempts, a hash of your IP address.',
       },
       public: {
         title: 'What others see',

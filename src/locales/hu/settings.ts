@@ -64,7 +64,7 @@ export default {
       },
       account: {
         title: 'Ha van fiókod',
-        text: 'Az e-mail-címedet, a nevedet, a nyelvet, az időzónát, az értesítési beállításokat, a telepítés véletlenszerű azonosítóját és kb. 1 km-es pontossággal a környékedet. Továbbá a hirdetéseidet, szavazataidat, hozzászólásaidat, XP-det, értesítéseidet, jelentéseidet, tiltásaidat és igényléseidet. A jelszónak csak a lenyomatát őrizzük.',
+        text: 'Az e-mail-címedet, a nevedet, a nyelvet, az időzónát, az értesítési beállításokat, a telepítés véletlenszerű azonosítóját és kb. 1 km-es pontossággal a környékedet. Továbbá a hirdetéseidet, szavazataidat, hozzászólásaidat, XP-det, értesítéseidet, jelentéseidet, tiltásaidat és igényléseidet. A jelszónak csak a lenyomatát őrizzük. Rövid ideig a fotóidról beolvasott szöveget is tároljuk, a belépési kísérletek korlátozásához pedig az IP-címed lenyomatát.',
       },
       public: {
         title: 'Amit mások látnak',

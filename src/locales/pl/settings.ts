@@ -67,7 +67,7 @@ export default {
       },
       account: {
         title: 'Gdy masz konto',
-        text: 'Adres e-mail, nazwę, język, strefę czasową, ustawienia powiadomień, losowy identyfikator instalacji i Twoją okolicę z dokładnością do ok. 1 km. Także Twoje ogłoszenia, głosy, komentarze, XP, powiadomienia, zgłoszenia, blokady i wnioski. Hasło przechowujemy tylko jako skrót.',
+        text: 'Adres e-mail, nazwę, język, strefę czasową, ustawienia powiadomień, losowy identyfikator instalacji i Twoją okolicę z dokładnością do ok. 1 km. Także Twoje ogłoszenia, głosy, komentarze, XP, powiadomienia, zgłoszenia, blokady i wnioski. Hasło przechowujemy tylko jako skrót. Przez krótki czas mamy też tekst odczytany z Twoich zdjęć oraz skrót adresu IP, aby ograniczać próby logowania.',
       },
       public: {
         title: 'Co widzą inni',

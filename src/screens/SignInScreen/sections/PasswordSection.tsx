@@ -3,6 +3,7 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {emailSchema} from '@/account/formSchemas';
+import {getErrorMessage, hasErrorCode} from '@/api/errors';
 import type {PasswordCredentials} from '@/api/generated/api';
 import {verifyPasswordBody} from '@/api/generated/validators';
 import ShieldIllustration from '@/assets/illustrations/shield.svg';
@@ -39,7 +40,13 @@ export default function PasswordSection({
   });
   const {errors, isSubmitting} = form.formState;
 
-  const showError = (error: unknown): void => showSubmitError(t, form, error);
+  function showError(error: unknown): void {
+    if (hasErrorCode(error, 'invalidCredentials')) {
+      form.setError('password', {message: getErrorMessage(t, error)});
+    } else {
+      showSubmitError(t, form, error);
+    }
+  }
 
   const submitPassword = (): void =>
     void form.handleSubmit(credentials =>
