@@ -31,6 +31,7 @@ const LAYER_CONFIGURATION = {
   // The detailed water includes the sea, so it redraws the coast on these.
   detail_land: {target_name: 'land', minzoom: 7},
   water: {target_name: 'water', minzoom: 7},
+  river: {target_name: 'river', minzoom: 7},
   coarse_boundary: {target_name: 'boundary', minzoom: 0, maxzoom: 4},
   fine_boundary: {target_name: 'boundary', minzoom: 5},
   ...Object.fromEntries(
@@ -122,7 +123,9 @@ function stageLayers(
   }
 
   for (const bounds of DETAIL_BOUNDS) {
-    appendFeatures('water', readWater(packagesDirectory, bounds), bounds);
+    const {areas, rivers} = readWater(packagesDirectory, bounds);
+    appendFeatures('water', areas, bounds);
+    appendFeatures('river', rivers, bounds);
   }
 
   const placeFeatures = createPlaceFeatures(places);

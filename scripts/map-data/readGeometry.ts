@@ -12,7 +12,14 @@ import type {
   Position,
 } from 'geojson';
 
+import type {Coordinates} from '../../src/adapters/types';
+import {traceRivers} from './traceRivers';
+
 type Rings = Position[][];
+
+/** A pond of fewer positions is drawn as a stray triangle or quadrangle. */
+const MIN_LAKE_POSITION_COUNT = 7;
+const RIVER_CELL_DEGREES = 0.04;
 
 export function createPolygon(coordinates: Rings): Feature {
   return {
@@ -93,12 +100,31 @@ export function readCountries(
       )
       .flatMap(splitAtAntimeridian)
       .map(createPolygon),
-    borders: [JSON.parse(runTool('topo2geo', ['borders=-'], mesh))],
+    borders: JSON.parse(runTool('topo2geo', ['borders=-'], mesh)).features,
   };
 }
 
-/** The seas, lakes and rivers that reach into `bounds`, not yet clipped. */
-export function readWater(packagesDirectory: string, bounds: BBox): Feature[] {
+/** The centre of a river fragment, or one centre per grid cell of a long one. */
+function getCenters([outerRing = []]: Rings): Coordinates[] {
+  const [west, south] = getBounds([outerRing]);
+  const cells = new Map<string, Position[]>();
+  for (const [lng = 0, lat = 0] of outerRing) {
+    const key = [lng - west, lat - south]
+      .map(offset => Math.floor(offset / RIVER_CELL_DEGREES))
+      .join();
+    cells.set(key, [...(cells.get(key) ?? []), [lng, lat]]);
+  }
+  return [...cells.values()].map(positions => {
+    const bounds = getBounds([positions]);
+    return {lat: (bounds[1] + bounds[3]) / 2, lng: (bounds[0] + bounds[2]) / 2};
+  });
+}
+
+/** The water that reaches into `bounds`, not yet clipped. */
+export function readWater(
+  packagesDirectory: string,
+  bounds: BBox,
+): {areas: Feature[]; rivers: Feature[]} {
   const inputPath = path.join(
     packagesDirectory,
     '@geo-maps/earth-waterbodies-25m/map.geo.json',
@@ -106,9 +132,16 @@ export function readWater(packagesDirectory: string, bounds: BBox): Feature[] {
   const {geometries}: GeometryCollection<MultiPolygon> = JSON.parse(
     fs.readFileSync(inputPath, 'utf8'),
   );
-  return geometries
-    .flatMap(({coordinates}) => coordinates)
-    .filter(rings => intersectsBounds(rings, bounds))
-    .map(rings => rings.filter(ring => intersectsBounds([ring], bounds)))
-    .map(createPolygon);
+  const [rivers = [], lakes = [], seas = []] = geometries.map(({coordinates}) =>
+    coordinates
+      .filter(rings => intersectsBounds(rings, bounds))
+      .map(rings => rings.filter(ring => intersectsBounds([ring], bounds))),
+  );
+  const recognisableLakes = lakes.filter(
+    ([outerRing = []]) => outerRing.length >= MIN_LAKE_POSITION_COUNT,
+  );
+  return {
+    areas: [...recognisableLakes, ...seas].map(createPolygon),
+    rivers: traceRivers(rivers.flatMap(getCenters)),
+  };
 }

@@ -16,11 +16,12 @@ import {mergeClassNames} from '@/utils/mergeClassNames';
 
 import {detectStreetCoverage} from './detectStreetCoverage';
 import {MAX_ZOOM, MIN_ZOOM} from './mapCamera';
-import {OVERVIEW_SOURCE_ID, STREET_SOURCE_ID} from './style/styleTokens';
+import {
+  MIN_STREET_DETAIL_ZOOM,
+  OVERVIEW_SOURCE_ID,
+  STREET_SOURCE_ID,
+} from './style/styleTokens';
 import {useMapStyle} from './useMapStyle';
-
-/** Below this zoom, the overview is detailed enough to need no note or mask. */
-const MIN_STREET_DETAIL_ZOOM = 10;
 
 const NO_OVERLAYS: MapOverlay[] = [];
 

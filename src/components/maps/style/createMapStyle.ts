@@ -5,9 +5,19 @@ import type {
 
 import type {MapAssetUrls} from '@/adapters/mapTypes';
 
-import {overviewLayers} from './overviewLayers';
-import {streetLayers} from './streetLayers';
-import {mapColor, OVERVIEW_SOURCE_ID, STREET_SOURCE_ID} from './styleTokens';
+import {
+  createOverviewLabelLayers,
+  overviewTerrainLayers,
+} from './overviewLayers';
+import {streetGeometryLayers, streetLabelLayers} from './streetLayers';
+import {
+  mapColor,
+  MIN_STREET_DETAIL_ZOOM,
+  OVERVIEW_SOURCE_ID,
+  STREET_SOURCE_ID,
+} from './styleTokens';
+
+const MAX_STYLE_ZOOM = 24;
 
 function createArchiveSource(archiveUrl: string): SourceSpecification {
   return {type: 'vector', url: `pmtiles://${archiveUrl}`};
@@ -18,23 +28,30 @@ export function createMapStyle({
   overviewArchiveUrl,
   streetArchiveUrl,
 }: MapAssetUrls): StyleSpecification {
-  const style: StyleSpecification = {
+  const hasStreets = streetArchiveUrl !== null;
+  return {
     version: 8,
     glyphs: `${bundleUrl}fonts/{fontstack}/{range}.pbf`,
     sprite: `${bundleUrl}map/pins`,
-    sources: {[OVERVIEW_SOURCE_ID]: createArchiveSource(overviewArchiveUrl)},
+    sources: {
+      [OVERVIEW_SOURCE_ID]: createArchiveSource(overviewArchiveUrl),
+      ...(hasStreets && {
+        [STREET_SOURCE_ID]: createArchiveSource(streetArchiveUrl),
+      }),
+    },
     layers: [
       {
         id: 'background',
         type: 'background',
         paint: {'background-color': mapColor.land},
       },
-      ...overviewLayers,
+      ...overviewTerrainLayers,
+      // Zoomed in, the overview's labels lie under the street tiles' mask.
+      ...createOverviewLabelLayers(MIN_STREET_DETAIL_ZOOM, MAX_STYLE_ZOOM),
+      ...(hasStreets ? streetGeometryLayers : []),
+      // Zoomed out, they lie over the roads and yield to the streets' labels.
+      ...createOverviewLabelLayers(0, MIN_STREET_DETAIL_ZOOM),
+      ...(hasStreets ? streetLabelLayers : []),
     ],
   };
-  if (streetArchiveUrl !== null) {
-    style.sources[STREET_SOURCE_ID] = createArchiveSource(streetArchiveUrl);
-    style.layers.push(...streetLayers);
-  }
-  return style;
 }

@@ -36,10 +36,29 @@ function createFillLayer(
   };
 }
 
-export const overviewLayers: LayerSpecification[] = [
+export const overviewTerrainLayers: LayerSpecification[] = [
   createFillLayer('sea', mapColor.water),
   createFillLayer('land', mapColor.land),
   createFillLayer('water', mapColor.water),
+  {
+    id: 'overview-river',
+    type: 'line',
+    source: OVERVIEW_SOURCE_ID,
+    'source-layer': 'river',
+    layout: {'line-cap': 'round', 'line-join': 'round'},
+    paint: {
+      'line-color': mapColor.water,
+      'line-width': [
+        'interpolate',
+        ['exponential', 1.5],
+        ['zoom'],
+        7,
+        1.5,
+        14,
+        24,
+      ],
+    },
+  },
   {
     id: 'overview-boundary',
     type: 'line',
@@ -47,13 +66,21 @@ export const overviewLayers: LayerSpecification[] = [
     'source-layer': 'boundary',
     paint: {'line-color': mapColor.boundary, 'line-width': 1},
   },
-  ...PLACE_LABELS.map(
-    ({placeClass, minzoom, size, color}): SymbolLayerSpecification => ({
-      id: `overview-${placeClass}`,
+];
+
+/** The place labels for the zooms from `minZoom` up to, but excluding, `maxZoom`. */
+export function createOverviewLabelLayers(
+  minZoom: number,
+  maxZoom: number,
+): SymbolLayerSpecification[] {
+  return PLACE_LABELS.filter(({minzoom}) => minzoom < maxZoom).map(
+    ({placeClass, minzoom, size, color}) => ({
+      id: `overview-${placeClass}-from-${minZoom}`,
       type: 'symbol',
       source: OVERVIEW_SOURCE_ID,
       'source-layer': 'place',
-      minzoom,
+      minzoom: Math.max(minzoom, minZoom),
+      maxzoom: maxZoom,
       filter: ['==', ['get', 'class'], placeClass],
       layout: {
         'text-field': ['get', 'name'],
@@ -65,5 +92,5 @@ export const overviewLayers: LayerSpecification[] = [
       },
       paint: createLabelPaint(color),
     }),
-  ),
-];
+  );
+}

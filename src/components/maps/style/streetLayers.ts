@@ -198,7 +198,7 @@ export const STREET_CONTENT_LAYER_IDS = [...terrainLayers, ...roadLayers].map(
 );
 
 /** Layers for an archive in the OpenMapTiles schema. */
-export const streetLayers: LayerSpecification[] = [
+export const streetGeometryLayers: LayerSpecification[] = [
   coverageLayer,
   ...terrainLayers,
   {
@@ -224,6 +224,9 @@ export const streetLayers: LayerSpecification[] = [
     filter: ['==', ['get', 'admin_level'], 2],
     paint: {'line-color': mapColor.boundary, 'line-width': 1},
   },
+];
+
+export const streetLabelLayers: SymbolLayerSpecification[] = [
   {
     ...createLayerBase('transportation_name'),
     type: 'symbol',

@@ -3,6 +3,9 @@ import type {SymbolLayerSpecification} from '@maplibre/maplibre-gl-style-spec';
 export const OVERVIEW_SOURCE_ID = 'overview';
 export const STREET_SOURCE_ID = 'streets';
 
+/** From this zoom on, street tiles replace the overview wherever they exist. */
+export const MIN_STREET_DETAIL_ZOOM = 10;
+
 export const MAP_FONT = ['NotoSans'];
 
 export const mapColor = {

@@ -22,7 +22,9 @@ export default function MapMessage({
     <View
       style={floatingShadow}
       className="min-h-11 max-w-full flex-row items-center gap-2.5 rounded-input bg-primary px-3.5">
-      <Icon size={18} color={color.white} />
+      <View>
+        <Icon size={18} color={color.white} />
+      </View>
       <AppText
         role="alert"
         variant="caption"
