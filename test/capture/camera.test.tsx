@@ -131,6 +131,18 @@ test('an inaccurate fix asks the user to check the pin', async () => {
   expect(await screen.findByText(/Please check the pin/)).toBeOnTheScreen();
 });
 
+test('with an inaccurate fix, the first press of Publish only shows the pin', async () => {
+  renderApp(await createCaptureApp({accuracyMeters: 250}));
+  await photographSign();
+  await waitForValue('Title', 'Barista wanted');
+
+  await pressButton('Publish');
+  await screen.findByText('Check the pin, then tap Publish again.');
+  await pressButton('Publish');
+
+  expect(await screen.findByText('Your sign is live')).toBeOnTheScreen();
+});
+
 test('without location, publishing needs a pin', async () => {
   const app = await createCaptureApp({permissions: {location: 'blocked'}});
   renderApp(app);

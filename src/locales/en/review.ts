@@ -1,6 +1,7 @@
 export default {
   title: 'Review & publish',
   publish: 'Publish',
+  checkPin: 'Check the pin, then tap Publish again.',
   retake: 'Retake',
   readAgain: 'Read again',
   zoomPhoto: 'Enlarge the photo',

@@ -4,6 +4,7 @@ import type {Translation} from '../types';
 export default {
   title: 'Ellenőrzés és közzététel',
   publish: 'Közzéteszem',
+  checkPin: 'Ellenőrizd a jelölőt, majd koppints újra a gombra.',
   retake: 'Új fotó',
   readAgain: 'Újraolvasás',
   zoomPhoto: 'Fotó nagyítása',

@@ -4,6 +4,7 @@ import type {PolishTranslation} from '../types';
 export default {
   title: 'Sprawdź i opublikuj',
   publish: 'Opublikuj',
+  checkPin: 'Sprawdź pinezkę i ponownie naciśnij Opublikuj.',
   retake: 'Nowe zdjęcie',
   readAgain: 'Odczytaj ponownie',
   zoomPhoto: 'Powiększ zdjęcie',

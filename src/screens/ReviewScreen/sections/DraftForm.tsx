@@ -5,7 +5,7 @@ import {
   usePreventRemove,
 } from '@react-navigation/native';
 import {useStore} from 'jotai';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 
@@ -35,6 +35,7 @@ export default function DraftForm({draft}: {draft: Draft}): ReactElement {
   const form = useDraftForm(draft);
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
   const [isCheckingContacts, setIsCheckingContacts] = useState(false);
+  const isPinShownRef = useRef(false);
 
   usePreventRemove(true, ({data}) => {
     if (store.get(draftsAtom).some(({id}) => id === draft.id)) {
@@ -59,10 +60,21 @@ export default function DraftForm({draft}: {draft: Draft}): ReactElement {
     );
   };
 
+  const isPinUncertain =
+    draft.isPositionUncertain &&
+    !listChangedFields(draft.appliedSuggestion, draft.values).includes(
+      'position',
+    );
+
   const submitForm = form.handleSubmit(values => {
     Keyboard.dismiss();
     const {phones, emails} = values;
-    if (draft.hasUnseenContacts && phones.length + emails.length > 0) {
+    if (isPinUncertain && !isPinShownRef.current) {
+      // The map may be below the fold, so the first press only brings it up.
+      isPinShownRef.current = true;
+      form.setFocus('position');
+      showToast(t('review.checkPin'));
+    } else if (draft.hasUnseenContacts && phones.length + emails.length > 0) {
       setIsCheckingContacts(true);
     } else {
       publishDraft(values);
@@ -76,16 +88,11 @@ export default function DraftForm({draft}: {draft: Draft}): ReactElement {
     navigation.dispatch(StackActions.popTo('Main', {screen: 'Capture'}));
   };
 
-  const isPinMoved = listChangedFields(
-    draft.appliedSuggestion,
-    draft.values,
-  ).includes('position');
-
   return (
     <>
       <NoticeForm
         control={form.control}
-        isPositionUncertain={draft.isPositionUncertain && !isPinMoved}
+        isPositionUncertain={isPinUncertain}
         header={<PhotoHeader draft={draft} onRetake={retakePhoto} />}
         footer={
           <Button
