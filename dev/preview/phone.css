@@ -143,3 +143,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on; a phone does not. */
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: white !important;
+}

@@ -28,7 +28,7 @@ async function closeSheet(page: Page): Promise<void> {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
-test('profile, leaderboard and notifications', async ({
+test('profile and notifications', async ({
   server,
   openPhone,
   captureScreen,
@@ -83,6 +83,17 @@ test('profile, leaderboard and notifications', async ({
   await captureScreen(page, 'profile-delete-sign');
   await closeSheet(page);
   await captureScreen(page, 'profile-signs');
+});
+
+test('leaderboard and blocks', async ({
+  server,
+  openPhone,
+  captureScreen,
+  t,
+}) => {
+  const user = await createUser(server, 'Ola');
+  await publishNotice(user, SZEGED);
+  const page = await openPhone({user});
 
   await openTab(page, t('common.tab.Leaderboard'));
   await page.getByText(t('leaderboard.you'), {exact: true}).waitFor();
@@ -99,6 +110,9 @@ test('profile, leaderboard and notifications', async ({
   await captureScreen(page, 'leaderboard-block');
   await pressSheetButton(page, t('reports.block.confirm'));
   await page.getByText(t('leaderboard.blockedUser')).waitFor();
+  await page
+    .getByText(t('reports.block.done', {name: 'Bence'}))
+    .waitFor({state: 'hidden'});
   await updateDevice(page, {isOnline: false});
   await captureScreen(page, 'leaderboard-offline');
   await updateDevice(page, {isOnline: true});
@@ -109,27 +123,20 @@ test('profile, leaderboard and notifications', async ({
   await captureScreen(page, 'settings-blocked');
 });
 
-test('settings and empty states', async ({
-  server,
-  openPhone,
-  captureScreen,
-  t,
-}) => {
+test('empty states', async ({server, openPhone, captureScreen, t}) => {
   const user = await createUser(server, 'Szentgyörgyi Annamária');
-  await setPassword({password: 'a long password'}, user.api);
   const page = await openPhone({
     user,
     device: {permissions: {notifications: 'blocked'}},
   });
-  const goBack = (): Promise<void> => pressButton(page, t('common.back'));
 
   await pressButton(page, t('notifications.title'));
   await page.getByText(t('notifications.empty.title')).waitFor();
   await captureScreen(page, 'notifications-empty');
   await pressButton(page, t('notifications.settings.title'));
   await captureScreen(page, 'notifications-settings');
-  await goBack();
-  await goBack();
+  await pressButton(page, t('common.back'));
+  await pressButton(page, t('common.back'));
 
   await page.route(`${server.url}/leaderboard*`, () => undefined);
   await openTab(page, t('common.tab.Leaderboard'));
@@ -151,9 +158,15 @@ test('settings and empty states', async ({
   await updateDevice(page, {isOnline: true});
   await page.getByText(t('claims.empty.title')).waitFor();
   await captureScreen(page, 'claims-empty');
-  await goBack();
+});
 
-  await pressButton(page, t('settings.title'));
+test('settings', async ({server, openPhone, captureScreen, t}) => {
+  const user = await createUser(server);
+  await setPassword({password: 'a long password'}, user.api);
+  const page = await openPhone({user});
+  const goBack = (): Promise<void> => pressButton(page, t('common.back'));
+
+  await openSettings(page, t);
   await captureScreen(page, 'settings');
   await pressButton(page, t('settings.blocked.title'));
   await page.getByText(t('settings.blocked.empty')).waitFor();
@@ -224,7 +237,7 @@ test('reports, claims and a new rank', async ({
     .getByRole('radio', {name: t('claims.form.proofType.photo')})
     .click();
   await pressButton(page, t('claims.form.submit'));
-  await page.getByRole('alert').scrollIntoViewIfNeeded();
+  await page.getByRole('alert').waitFor();
   await captureScreen(page, 'claim-form-photo');
   await page
     .getByRole('radio', {name: t('claims.form.proofType.email')})

@@ -41,7 +41,7 @@ export default {
     Rejected: 'A moderátor nem tudta elfogadni az igénylést.',
   },
   noticeRemoved: 'Ez a hirdetés már nem érhető el',
-  editContacts: 'Elérhetőségek szerkesztése',
+  editContacts: 'Adatok módosítása',
   markFilled: {
     action: 'Betöltöttnek jelölöm',
     title: 'Betöltötték az állást?',

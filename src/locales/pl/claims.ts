@@ -38,7 +38,7 @@ export default {
     Rejected: 'Moderator nie mógł przyjąć tego wniosku.',
   },
   noticeRemoved: 'To ogłoszenie nie jest już dostępne',
-  editContacts: 'Edytuj dane kontaktowe',
+  editContacts: 'Edytuj kontakt',
   markFilled: {
     action: 'Oznacz jako obsadzone',
     title: 'Stanowisko jest obsadzone?',

@@ -91,7 +91,12 @@ export default function ClaimFormScreen({
                 ? 'auth.email.submit'
                 : 'claims.form.submit',
             )}
-            error={errors.root?.message}
+            // A missing photo cannot take the focus, so its field may be out of view.
+            error={
+              errors.photoUri
+                ? t('claims.form.photoRequired')
+                : errors.root?.message
+            }
             isLoading={emailCode.isPending || claim.isPending}
             onPress={() => void submitForm()}
           />

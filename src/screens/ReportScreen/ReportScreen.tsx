@@ -61,7 +61,6 @@ export default function ReportScreen({
         <ReasonPicker
           value={reason.field.value}
           onChange={reason.field.onChange}
-          hasError={reason.fieldState.invalid}
         />
         <ControlledTextField
           control={form.control}
@@ -76,7 +75,11 @@ export default function ReportScreen({
       </FormScrollView>
       <SubmitBar
         label={t('reports.submit')}
-        error={form.formState.errors.root?.message}
+        error={
+          reason.fieldState.invalid
+            ? t('reports.reasonRequired')
+            : form.formState.errors.root?.message
+        }
         isLoading={isPending}
         onPress={() => void submitReport()}
       />

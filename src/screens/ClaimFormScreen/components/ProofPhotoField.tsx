@@ -25,7 +25,7 @@ export default function ProofPhotoField({
   const {t} = useTranslation();
   const {photos} = useAdapters();
   const permission = usePermission('camera');
-  const {field, fieldState} = useController({control, name: 'photoUri'});
+  const {field} = useController({control, name: 'photoUri'});
   const [pickerError, setPickerError] = useState<string>();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
@@ -68,12 +68,7 @@ export default function ProofPhotoField({
           className="h-40 w-full rounded-input bg-surface"
         />
       )}
-      <FieldError
-        message={
-          pickerError ??
-          (fieldState.invalid ? t('claims.form.photoRequired') : undefined)
-        }
-      />
+      <FieldError message={pickerError} />
       <Button
         variant="outline"
         icon={Camera}

@@ -4,20 +4,17 @@ import {View} from 'react-native';
 
 import {ReportReason} from '@/api/generated/api';
 import AppText from '@/components/AppText';
-import FieldError from '@/components/form/FieldError';
 import Touchable from '@/components/Touchable';
 import {mergeClassNames} from '@/utils/mergeClassNames';
 
 interface ReasonPickerProps {
   value: ReportReason | undefined;
   onChange: (reason: ReportReason) => void;
-  hasError: boolean;
 }
 
 export default function ReasonPicker({
   value,
   onChange,
-  hasError,
 }: ReasonPickerProps): ReactElement {
   const {t} = useTranslation();
   return (
@@ -25,9 +22,6 @@ export default function ReasonPicker({
       <AppText role="heading" variant="title">
         {t('reports.question')}
       </AppText>
-      <FieldError
-        message={hasError ? t('reports.reasonRequired') : undefined}
-      />
       <View
         role="radiogroup"
         aria-label={t('reports.question')}
