@@ -117,9 +117,11 @@ export async function redeemEmailCode<Result>(
   await failure.refund();
 
   return runTransaction(pool, async transaction => {
+    // The code is locked last, because account deletion locks the profile and then the code.
+    const result = await write(transaction, stored.language);
     if (!(await deleteCode(transaction, key, stored.codeHash))) {
       throw new ApiError('codeExpired');
     }
-    return write(transaction, stored.language);
+    return result;
   });
 }

@@ -2,7 +2,6 @@ import {
   type Database,
   queryExists,
   queryOptionalRow,
-  queryRow,
   type Transaction,
 } from '../database/queries.js';
 import type {SessionUser} from '../http/route.js';
@@ -20,6 +19,11 @@ interface CodeRow {
   language: Language;
   sentAt: Date;
   expiresAt: Date;
+}
+
+export interface SessionPassword {
+  passwordHash: string | null;
+  codeVerifiedAt: Date | null;
 }
 
 interface NewSession {
@@ -161,11 +165,11 @@ export function findPasswordByEmail(
   );
 }
 
-export function getPasswordBySession(
+export function findPasswordBySession(
   database: Database,
   sessionId: string,
-): Promise<{passwordHash: string | null; codeVerifiedAt: Date | null}> {
-  return queryRow(
+): Promise<SessionPassword | null> {
+  return queryOptionalRow(
     database,
     `SELECT password_hash AS "passwordHash", code_verified_at AS "codeVerifiedAt"
      FROM sessions JOIN profiles ON profiles.id = sessions.user_id WHERE sessions.id = $1`,

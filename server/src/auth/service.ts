@@ -21,11 +21,12 @@ import {
   deleteOtherSessions,
   deleteSession,
   findPasswordByEmail,
+  findPasswordBySession,
   findSessionUser,
-  getPasswordBySession,
   insertSession,
   isAccountRecentlyDeleted,
   savePasswordHash,
+  type SessionPassword,
 } from './repository.js';
 import type {PasswordUpdate, Session} from './schemas.js';
 
@@ -147,12 +148,23 @@ export function signOut(
   });
 }
 
+async function requireSession(
+  database: Database,
+  sessionId: string,
+): Promise<SessionPassword> {
+  const session = await findPasswordBySession(database, sessionId);
+  if (!session) {
+    throw new ApiError('invalidToken');
+  }
+  return session;
+}
+
 async function authorizePasswordChange(
   {pool, clock}: Dependencies,
   user: SessionUser,
   currentPassword: string | undefined,
 ): Promise<void> {
-  const {passwordHash, codeVerifiedAt} = await getPasswordBySession(
+  const {passwordHash, codeVerifiedAt} = await requireSession(
     pool,
     user.sessionId,
   );
@@ -182,6 +194,8 @@ export async function setPassword(
   const passwordHash = await hash(password);
   return runTransaction(dependencies.pool, async transaction => {
     await lockCallerProfile(transaction, user.id);
+    // A password change from another session can have ended this one during the hashing.
+    await requireSession(transaction, user.sessionId);
     await savePasswordHash(transaction, user.id, passwordHash);
     await deleteOtherSessions(transaction, user);
     await publishEvent(transaction, {type: 'sessions.ended', userId: user.id});

@@ -62,18 +62,27 @@ export async function requestClaimCode(
   language: Language | undefined,
 ): Promise<CodeDelivery> {
   assertBusinessAddress(email);
-  await consumeRateLimit(dependencies, 'claimCodesPerUser', userId);
   const profile = await getCallerProfile(
     dependencies.pool,
     userId,
     dependencies.clock.now(),
   );
-  return sendEmailCode(
+  const point = await consumeRateLimit(
     dependencies,
-    'claim',
-    email,
-    language ?? profile.language,
+    'claimCodesPerUser',
+    userId,
   );
+  try {
+    return await sendEmailCode(
+      dependencies,
+      'claim',
+      email,
+      language ?? profile.language,
+    );
+  } catch (error) {
+    await point.refund();
+    throw error;
+  }
 }
 
 async function recordClaim(

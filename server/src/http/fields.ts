@@ -34,9 +34,14 @@ export const uuid = z.guid().toLowerCase().meta({format: 'uuid'});
 
 export const timestamp = z.iso.datetime({offset: true});
 
-export const latitude = z.number().min(-90).max(90);
+/** To about 1 cm. A value such as 1e-200 would underflow in PostgreSQL's distance arithmetic. */
+function roundDegrees(degrees: number): number {
+  return Math.round(degrees * 1e7) / 1e7;
+}
 
-export const longitude = z.number().min(-180).max(180);
+export const latitude = z.number().min(-90).max(90).overwrite(roundDegrees);
+
+export const longitude = z.number().min(-180).max(180).overwrite(roundDegrees);
 
 export const radiusKm = z.number().positive().max(25);
 

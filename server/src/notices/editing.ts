@@ -13,7 +13,7 @@ import {
 } from './repository.js';
 import type {Notice, NoticeUpdate} from './schemas.js';
 import {getNotice, lockVisibleNotice} from './service.js';
-import {removeNotice} from './transitions.js';
+import {applyFilledThreshold, removeNotice} from './transitions.js';
 
 function assertEditable(
   {posterId, claimOwnerId, status}: NoticeRecord,
@@ -61,7 +61,10 @@ export function updateNotice(
     // The open votes vouched for the old contacts. A claim owner's word needs no votes.
     if (notice.claimOwnerId === null && !haveSameContacts(notice, content)) {
       await deleteOpenVotes(transaction, noticeId);
-      await recountNotice(transaction, noticeId);
+      await applyFilledThreshold(
+        transaction,
+        await recountNotice(transaction, noticeId),
+      );
     }
     // Both positions, in case the pin moved. PostgreSQL drops the second event if it is identical.
     await publishNoticeEvent(transaction, 'notice.updated', notice);

@@ -205,11 +205,19 @@ export async function renewNotice(
   }
 }
 
-export function isFilledByVotes({
-  openVotes,
-  filledVotes,
-}: NoticeRecord): boolean {
-  return filledVotes >= MIN_FILLED_VOTES && filledVotes > 2 * openVotes;
+/** Active → Filled, if the votes say so. */
+export async function applyFilledThreshold(
+  transaction: Transaction,
+  notice: NoticeRecord,
+): Promise<void> {
+  const {status, openVotes, filledVotes} = notice;
+  if (
+    status === 'Active' &&
+    filledVotes >= MIN_FILLED_VOTES &&
+    filledVotes > 2 * openVotes
+  ) {
+    await fillNotice(transaction, notice);
+  }
 }
 
 /** Any status → Deleted. */

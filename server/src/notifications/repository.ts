@@ -170,7 +170,7 @@ export function takeForPush(
   );
 }
 
-/** A token moves to the account that registered it last. */
+/** A session has one token, and a token moves to the account that registered it last. */
 export async function upsertPushDevice(
   database: Database,
   user: SessionUser,
@@ -179,7 +179,8 @@ export async function upsertPushDevice(
   now: Date,
 ): Promise<void> {
   await database.query(
-    `INSERT INTO push_devices (token, user_id, session_id, platform, updated_at) VALUES ($1, $2, $3, $4, $5)
+    `WITH replaced AS (DELETE FROM push_devices WHERE session_id = $3 AND token <> $1)
+     INSERT INTO push_devices (token, user_id, session_id, platform, updated_at) VALUES ($1, $2, $3, $4, $5)
      ON CONFLICT (token) DO UPDATE SET user_id = $2, session_id = $3, platform = $4, updated_at = $5`,
     [token, user.id, user.sessionId, platform, now],
   );

@@ -6,8 +6,7 @@ import {publishNoticeEvent} from '../notices/events.js';
 import {recountNotice} from '../notices/repository.js';
 import {getNotice, lockVisibleNotice} from '../notices/service.js';
 import {
-  fillNotice,
-  isFilledByVotes,
+  applyFilledThreshold,
   isOpenForVotes,
   renewNotice,
 } from '../notices/transitions.js';
@@ -46,9 +45,7 @@ async function recordVote(
 
   const recounted = await recountNotice(transaction, noticeId);
   await publishNoticeEvent(transaction, 'vote.changed', recounted);
-  if (isFilledByVotes(recounted)) {
-    await fillNotice(transaction, recounted);
-  }
+  await applyFilledThreshold(transaction, recounted);
   return xpGain;
 }
 

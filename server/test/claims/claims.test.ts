@@ -72,6 +72,20 @@ describe('a claim with e-mail proof', () => {
     },
   );
 
+  it('spends no rate limit on a mail that failed', async () => {
+    server.fakes.sendMail.mockRejectedValue(new Error('Connection refused'));
+
+    await server
+      .request(await createUser(server))
+      .post('/claims/email-code')
+      .send({email: BUSINESS_EMAIL})
+      .expect(503);
+
+    expect(
+      await server.query('SELECT key FROM rate_limits WHERE points > 0'),
+    ).toEqual([]);
+  });
+
   it('does not accept a sign-in code, and does not answer 401', async () => {
     const {id} = await createNotice(server);
     await server.request().post('/auth/code').send({email: BUSINESS_EMAIL});

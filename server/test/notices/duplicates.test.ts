@@ -56,6 +56,12 @@ describe('GET /notices/duplicates', () => {
     ]);
   });
 
+  it('accepts a coordinate that is almost 0', async () => {
+    await createNotice(server, undefined, {lat: 0, lng: 0});
+
+    expect(await listDuplicates({lat: 1e-200, lng: 1e-200})).toHaveLength(1);
+  });
+
   it('ignores a notice that is not Active', async () => {
     await createNotice(server, undefined, {status: 'Filled'});
 

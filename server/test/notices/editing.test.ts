@@ -91,6 +91,17 @@ describe('PATCH /notices/{id}', () => {
     ).toMatchObject({openVotes: 0, filledVotes: 1});
   });
 
+  it('fills the notice when the remaining votes meet the threshold', async () => {
+    const {id, poster} = await createVotedNotice();
+    for (const value of ['open', 'filled', 'filled'] as const) {
+      await requestVote(server, await createUser(server), id, value);
+    }
+
+    expect((await requestEdit(poster, id, {phones: []})).body.status).toBe(
+      'Filled',
+    );
+  });
+
   it('keeps the votes when the same contacts are retyped in another order', async () => {
     const {id, poster} = await createVotedNotice();
 

@@ -96,6 +96,19 @@ describe('a push', () => {
     expect(server.fakes.sendPush).not.toHaveBeenCalled();
   });
 
+  it("goes to a session's latest token only", async () => {
+    const user = await createUserWithDevice();
+
+    await server
+      .request(user)
+      .put('/me/push-devices/renewed')
+      .send({platform: 'android'});
+
+    expect(await server.query('SELECT token FROM push_devices')).toEqual([
+      {token: 'renewed'},
+    ]);
+  });
+
   it('is not repeated with its job', async () => {
     await receiveComments(await createUserWithDevice(), 1);
 
