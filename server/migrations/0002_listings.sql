@@ -77,13 +77,30 @@ EXECUTE FUNCTION refresh_poster_listings();
 
 -- Search
 
--- The 0.1° band of a latitude or longitude. It lets one GIN scan match both the words and the area.
-CREATE FUNCTION get_band(degrees float8) RETURNS integer
+-- The index of the 0.2° band that holds a latitude or longitude.
+CREATE FUNCTION get_search_band(degrees float8) RETURNS integer
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN floor(degrees * 10);
+RETURN floor(degrees * 5);
 
-CREATE INDEX listings_search_index ON listings
-USING gin (search_vector, (ARRAY[get_band(location[0])]), (ARRAY[get_band(location[1])])) WITH (fastupdate = off);
+-- Prefixes each word with the bands of its position ('95,237,barista'), so that a search reads only local entries.
+CREATE FUNCTION localize_vector(words tsvector, location point) RETURNS tsvector
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN array_to_tsvector(ARRAY(
+  SELECT get_search_band(location[0])::text || ',' || get_search_band(location[1])::text || ',' || word
+  FROM unnest(tsvector_to_array(words)) word
+));
+
+-- Returns the counterparts of a query for every pair of bands in an area. A phrase becomes a conjunction,
+-- so the caller must also test the original query. area[1] is the lower left corner.
+CREATE FUNCTION localize_query(query tsquery, area box) RETURNS tsquery[]
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN ARRAY(
+  SELECT regexp_replace(replace(query::text, '<->', '&'), '''([^'']+)''', format('''%s,%s,\1''', x, y), 'g')::tsquery
+  FROM generate_series(get_search_band((area[1])[0]), get_search_band((area[0])[0])) x,
+    generate_series(get_search_band((area[1])[1]), get_search_band((area[0])[1])) y
+);
+
+CREATE INDEX listings_search_index ON listings USING gin (localize_vector(search_vector, location)) WITH (fastupdate = off);
 
 -- The dictionary for typo correction. A word leaves it with the last listing that contains it.
 CREATE TABLE search_words (

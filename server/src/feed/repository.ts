@@ -44,11 +44,13 @@ const MEETS_CRITERIA = `created_at BETWEEN $9 AND $11 AND (created_at, notice_id
   AND category = ANY($10) AND poster_id <> ALL(${buildBlockedIds('$1')})
   AND distance_km(location[1], location[0], $6, $7) <= $8`;
 
+const AREA = 'box(point($2, $3), point($4, $5))';
+const LISTINGS_IN_AREA = `listings WHERE location <@ ${AREA} AND ${MEETS_CRITERIA}`;
+
 /** A nearest-neighbour scan on the time, so that the cost follows `rowCount` and not the density of the area. */
 function buildNewestListings(rowCount: number): string {
-  return `SELECT notice_id, created_at FROM listings
-    WHERE location <@ box(point($2, $3), point($4, $5)) AND ${MEETS_CRITERIA}
-    ORDER BY created_at <-> $11 FETCH FIRST ${rowCount} ROWS WITH TIES`;
+  return `SELECT notice_id, created_at, created_at <-> $11 AS age FROM ${LISTINGS_IN_AREA}
+    ORDER BY age FETCH FIRST ${rowCount} ROWS WITH TIES`;
 }
 
 function buildPage(listings: string): string {
@@ -62,20 +64,24 @@ function buildPage(listings: string): string {
 
 const SELECT_FEED = buildPage(buildNewestListings(PAGE_SIZE + 1));
 
-// A frequent word fills the page from the newest listings, and a rare one is cheap to find in the word index.
+// A frequent word soon fills the page from the newest listings, and a rare one is cheap to find in the word index.
 const SELECT_MATCHES = buildPage(`
-  WITH recent AS (${buildNewestListings(RECENT_LISTING_COUNT)}),
-  recent_match AS (
-    SELECT * FROM recent WHERE (SELECT search_vector @@ $13::tsquery FROM listings WHERE notice_id = recent.notice_id)
+  WITH recent_match AS (
+    SELECT notice_id, created_at FROM (${buildNewestListings(
+      RECENT_LISTING_COUNT,
+    )}) recent
+    WHERE (SELECT search_vector @@ $13::tsquery FROM listings WHERE notice_id = recent.notice_id)
+    ORDER BY age FETCH FIRST ${PAGE_SIZE + 1} ROWS WITH TIES
   )
   SELECT * FROM recent_match
-  UNION ALL
-  SELECT notice_id, created_at FROM listings
-  WHERE (SELECT count(*) FROM recent) >= ${RECENT_LISTING_COUNT} AND (SELECT count(*) FROM recent_match) <= ${PAGE_SIZE}
-    AND search_vector @@ $13::tsquery
-    AND ARRAY[get_band(location[0])] && ARRAY(SELECT generate_series(get_band($2), get_band($4)))
-    AND ARRAY[get_band(location[1])] && ARRAY(SELECT generate_series(get_band($3), get_band($5)))
-    AND created_at < (SELECT min(created_at) FROM recent) AND ${MEETS_CRITERIA}`);
+  UNION
+  SELECT notice_id, created_at FROM (
+    SELECT * FROM listings WHERE localize_vector(search_vector, location) @@ ANY(localize_query($13, ${AREA}))
+    OFFSET 0 -- Keeps the planner from adding a scan of another index.
+  ) indexed_match
+  WHERE (SELECT count(*) FROM recent_match) <= ${PAGE_SIZE}
+    AND EXISTS (SELECT FROM ${LISTINGS_IN_AREA} OFFSET ${RECENT_LISTING_COUNT})
+    AND ${MEETS_CRITERIA} AND search_vector @@ $13`);
 
 export async function findFeedRows(
   database: Database,

@@ -10,7 +10,7 @@ const BATCH_SIZE = 200;
 export async function advanceAgeBrackets({
   pool,
   clock,
-}: Dependencies): Promise<void> {
+}: Pick<Dependencies, 'pool' | 'clock'>): Promise<void> {
   for (const [bracket, limitHours] of AGE_LIMIT_HOURS.entries()) {
     const createdBefore = addMilliseconds(clock.now(), -limitHours * HOUR_MS);
     let rowCount = BATCH_SIZE;

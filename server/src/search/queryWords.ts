@@ -1,15 +1,20 @@
 import {findSynonyms} from '../vocabulary/findSynonyms.js';
 import {splitWords} from '../vocabulary/foldText.js';
+import {containsHiringPhrase} from '../vocabulary/hiringPhrases.js';
 
 /** Longer words are cut, which keeps them under the lexeme limit; they still match as prefixes. */
 const MAX_WORD_LENGTH = 40;
 
-// People add these to a query, but a matching sign need not contain them.
 const STOP_WORDS = new Set(
-  splitWords(`a an the in at as for and or near me job jobs work wanted needed hiring vacancy
-    az egy és vagy állás állást állások munka munkát keresek keresünk
-    w we na do dla i lub jako praca pracy pracę szukam zatrudnię zatrudnimy`),
+  splitWords(`a an the in at as for and or near me work
+    az egy és vagy munkát
+    w we na do dla i lub jako pracy pracę`),
 );
+
+/** People add these to a query, but a matching sign need not contain them. */
+function isStopWord(word: string): boolean {
+  return STOP_WORDS.has(word) || containsHiringPhrase([word]);
+}
 
 /** Returns the folded words of `text`, without its stop words unless it has no others. */
 export function listQueryWords(text: string): string[] {
@@ -23,7 +28,7 @@ export function listQueryWords(text: string): string[] {
         index >= startIndex && index < startIndex + wordCount,
     );
   const keywords = words.filter(
-    (word, index) => !STOP_WORDS.has(word) || isInJobName(index),
+    (word, index) => !isStopWord(word) || isInJobName(index),
   );
   return keywords.length > 0 ? keywords : words;
 }

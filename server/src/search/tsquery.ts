@@ -4,13 +4,27 @@ import {findCityNames} from './cityNames.js';
 import {listStems} from './inflections.js';
 
 /** A term holds only letters and digits, so no typed text can become an operator. */
+function formatTerm(term: Term): string {
+  return term
+    .map(({text, isPrefix}) => `'${text}'${isPrefix ? ':*' : ''}`)
+    .join(' <-> ');
+}
+
+/** Omits each term that a shorter prefix covers, because the index reads every alternative in full. */
 function formatAlternatives(terms: Term[]): string {
-  const phrases = terms.map(term =>
-    term
-      .map(({text, isPrefix}) => `'${text}'${isPrefix ? ':*' : ''}`)
-      .join(' <-> '),
+  const prefixes = terms
+    .filter(term => term.length === 1)
+    .flat()
+    .filter(word => word.isPrefix);
+  const neededTerms = terms.filter(term =>
+    term.every(
+      ({text}) =>
+        !prefixes.some(
+          prefix => text !== prefix.text && text.startsWith(prefix.text),
+        ),
+    ),
   );
-  return `(${[...new Set(phrases)].join(' | ')})`;
+  return `(${[...new Set(neededTerms.map(formatTerm))].join(' | ')})`;
 }
 
 function listForms(word: string): Term[] {
@@ -30,21 +44,21 @@ export function buildTsquery(
   words: string[],
   corrections: string[] = words,
 ): string {
-  const clauses = words.map((word, index) =>
-    formatAlternatives([word, corrections[index] ?? word].flatMap(listForms)),
+  const forms = words.map((word, index) =>
+    [word, corrections[index] ?? word].flatMap(listForms),
   );
+  const clauses = forms.map(formatAlternatives);
   // From the end, so that a replacement leaves the earlier indexes valid.
   for (const {startIndex, wordCount, terms} of findSynonyms(
     corrections,
   ).toReversed()) {
-    const typedClause = clauses
-      .slice(startIndex, startIndex + wordCount)
-      .join(' & ');
-    clauses.splice(
-      startIndex,
-      wordCount,
-      `(${typedClause} | ${formatAlternatives(terms)})`,
-    );
+    const clause =
+      wordCount === 1
+        ? formatAlternatives([...(forms[startIndex] ?? []), ...terms])
+        : `(${clauses
+            .slice(startIndex, startIndex + wordCount)
+            .join(' & ')} | ${formatAlternatives(terms)})`;
+    clauses.splice(startIndex, wordCount, clause);
   }
   return clauses.join(' & ');
 }
