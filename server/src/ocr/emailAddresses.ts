@@ -12,7 +12,7 @@ const emailSchema = z.email().max(254);
 // Any letter is captured, so that `józef@…` is dropped rather than cut to `zef@…`.
 const ADDRESS_PATTERN =
   /(?<![\p{L}\d._%+'-])[\p{L}\d._%+'-]+(?:@ ?| @ )[\p{L}\d-]+(?:\.[\p{L}\d-]+)+/gu;
-const LABEL_PATTERN = /^(?:[._'-]+|e-?mail[.-])/i;
+const LABEL_PATTERN = /^(?:[._'-]+|e-mail[.-]?|email[.-])/i;
 
 /** Returns the address in lower case, or null when `text` is not one address. */
 export function normalizeTypedEmail(text: string): string | null {
@@ -35,7 +35,7 @@ function repairAddressSymbols(text: string): string {
   return text
     .replace(/ ?_[_ ]*/g, '_')
     .replace(/@+/g, '@')
-    .replace(/\.c0/g, '.co');
+    .replace(/(?<=@\S+)\.c0/g, '.co');
 }
 
 /** Finds the addresses in one recognised line. */

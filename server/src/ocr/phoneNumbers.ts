@@ -7,6 +7,9 @@ import {
 
 import {listCountries, type PhotoLocale} from './photoLocale.js';
 
+// Poland has abolished its trunk prefix, but signs still show it.
+const POLISH_TRUNK_PREFIX = /^0(?=[1-9]\d{8}$)/;
+
 export function listPhoneCountries(locale: PhotoLocale): CountryCode[] {
   return listCountries(locale).filter(country => isSupportedCountry(country));
 }
@@ -20,7 +23,10 @@ export function parseValidPhones(
   const defaultCountries = text.startsWith('+') ? [undefined] : countries;
   return defaultCountries
     .map(defaultCountry =>
-      parsePhoneNumberFromString(text, {defaultCountry, extract: false}),
+      parsePhoneNumberFromString(
+        defaultCountry === 'PL' ? text.replace(POLISH_TRUNK_PREFIX, '') : text,
+        {defaultCountry, extract: false},
+      ),
     )
     .filter((phone): phone is PhoneNumber => phone?.isValid() === true);
 }

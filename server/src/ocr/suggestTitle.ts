@@ -1,5 +1,5 @@
 import type {RecognizedLine} from '../adapters/inference/types.js';
-import {findConcepts} from '../vocabulary/findConcepts.js';
+import {containsRole} from '../vocabulary/findConcepts.js';
 import {splitWords} from '../vocabulary/foldText.js';
 import {containsHiringPhrase} from '../vocabulary/hiringPhrases.js';
 
@@ -12,43 +12,50 @@ const HIRING_PHRASE_WEIGHT = 4;
 
 const CONTACT_PATTERN = /\S*@\S*|www\.\S*|(?:tel\W*)?\+?\d[\d ()./-]{6,}/gi;
 
-/** Whether `lower` continues a headline that is set one or two words a line. */
-function isStackedBelow(upper: RecognizedLine, lower: RecognizedLine): boolean {
-  const heightRatio = upper.box.height / lower.box.height;
-  const words = splitWords(`${upper.text} ${lower.text}`);
+function joinTexts(lines: RecognizedLine[]): string {
+  return lines.map(line => line.text).join(' ');
+}
+
+/** Whether `line` continues a headline that is set one or two words a line. */
+function continuesStack(
+  stack: RecognizedLine[],
+  line: RecognizedLine,
+): boolean {
+  const upperBox = (stack.at(-1) ?? line).box;
+  const heightRatio = upperBox.height / line.box.height;
   return (
-    words.length <= MAX_STACKED_WORD_COUNT &&
+    splitWords(joinTexts([...stack, line])).length <= MAX_STACKED_WORD_COUNT &&
     heightRatio > 0.7 &&
     heightRatio < 1.4 &&
-    Math.abs(lower.box.centerY - upper.box.centerY) < 1.5 * upper.box.height &&
-    Math.abs(lower.box.centerX - upper.box.centerX) < upper.box.width &&
-    containsHiringPhrase(words)
+    Math.abs(line.box.centerY - upperBox.centerY) < 1.6 * upperBox.height &&
+    Math.abs(line.box.centerX - upperBox.centerX) < upperBox.width
   );
 }
 
 function joinStackedLines(lines: RecognizedLine[]): RecognizedLine[] {
-  const joinedLines: RecognizedLine[] = [];
+  const stacks: [RecognizedLine, ...RecognizedLine[]][] = [];
   for (const line of lines) {
-    const previousLine = joinedLines.at(-1);
-    if (previousLine && isStackedBelow(previousLine, line)) {
-      joinedLines.pop();
-      joinedLines.push({...line, text: `${previousLine.text} ${line.text}`});
+    const stack = stacks.at(-1);
+    if (stack && continuesStack(stack, line)) {
+      stack.push(line);
     } else {
-      joinedLines.push(line);
+      stacks.push([line]);
     }
   }
-  return joinedLines;
+  return stacks.flatMap(stack => {
+    const text = joinTexts(stack);
+    return containsHiringPhrase(splitWords(text))
+      ? [{...stack[0], text}]
+      : stack;
+  });
 }
 
 function scoreTitle({text, box, confidence}: RecognizedLine): number {
   const words = splitWords(text);
-  const hasRole = findConcepts(words).some(
-    ({concept}) => concept.kind === 'role',
-  );
   return (
     box.height *
     confidence *
-    (hasRole ? ROLE_WEIGHT : 1) *
+    (containsRole(words) ? ROLE_WEIGHT : 1) *
     (containsHiringPhrase(words) ? HIRING_PHRASE_WEIGHT : 1)
   );
 }
@@ -73,8 +80,9 @@ function truncateAtWord(text: string): string {
 export function suggestTitle(lines: RecognizedLine[]): string {
   const candidates = lines
     .map(line => ({...line, text: truncateAtWord(removeContacts(line.text))}))
-    .filter(line => /\p{L}{3}/u.test(line.text));
+    .filter(line => /\p{L}{2}/u.test(line.text));
   const [bestCandidate] = joinStackedLines(candidates)
+    .filter(line => /\p{L}{3}/u.test(line.text))
     .map(line => ({text: line.text, score: scoreTitle(line)}))
     .sort((left, right) => right.score - left.score);
   return truncateAtWord(bestCandidate?.text ?? '');

@@ -62,3 +62,8 @@ export function findConcepts(words: string[]): ConceptMatch[] {
   }
   return matches;
 }
+
+/** Whether `words` name a job, and not only a workplace. */
+export function containsRole(words: string[]): boolean {
+  return findConcepts(words).some(({concept}) => concept.kind === 'role');
+}

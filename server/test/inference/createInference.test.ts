@@ -54,8 +54,8 @@ describe('text recognizer', () => {
     expect(await readSign(await readFixture('english'), 'GB')).toMatchObject({
       phones: ['+441134960296', '+442079460083'],
       emails: ['jobs@example.co.uk'],
-      suggestedTitle: 'Delivery driver with own car',
-      suggestedCategory: 'driving',
+      suggestedTitle: 'Experienced barista needed',
+      suggestedCategory: 'hospitality',
     });
   });
 

@@ -34,6 +34,8 @@ describe('phone extraction', () => {
     ['PL', 'tel. 601 234 567 8:00-16:00', '+48601234567'],
     ['PL', '601 234 567 - 30 zł/h', '+48601234567'],
     ['PL', 'tel./fax 22 612 34 56', '+48226123456'],
+    ['PL', '0601-234-567', '+48601234567'],
+    ['US', '1-501-SSS-0142', '+15015550142'],
     ['PL', '500-600-700', '+48500600700'],
     ['US', '1 (501) 555–0142', '+15015550142'],
     ['US', '501.555.2019', '+15015552019'],
@@ -118,6 +120,7 @@ describe('e-mail extraction', () => {
     'CV: Praca@Example.com.',
     'e-mail:praca@example.com',
     'E-mail.praca@example.com',
+    'E-mailpraca@@example.c0m',
     'praca @ example.com',
     '(praca@example.com)',
   ])('finds the address in "%s"', text => {

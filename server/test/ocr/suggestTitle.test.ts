@@ -27,13 +27,13 @@ describe('suggestTitle', () => {
   });
 
   it('joins a headline that is set one word a line', () => {
-    const lines = ['HELP', 'WANTED'].map((text, index) => ({
+    const lines = ['WE', 'ARE', 'HIRING'].map((text, index) => ({
       text,
       confidence: 1,
       box: {centerX: 300, centerY: 110 * index, width: 400, height: 100},
     }));
 
-    expect(suggestTitle(lines)).toBe('HELP WANTED');
+    expect(suggestTitle(lines)).toBe('WE ARE HIRING');
   });
 
   it('leaves contacts out', () => {

@@ -5,7 +5,8 @@ import sharp from 'sharp';
 import {createWorkerQueue} from './createWorkerQueue.js';
 import type {PhotoClassifier, TextRecognizer} from './types.js';
 
-const TASK_TIMEOUT_MS = 60_000;
+const RECOGNITION_TIMEOUT_MS = 45_000;
+const WORKER_TIMEOUT_MS = 75_000;
 const MAX_INTERACTIVE_TASK_COUNT = 6;
 
 export interface Inference {
@@ -37,21 +38,25 @@ export async function createInference(): Promise<Inference> {
     interactive: createWorkerQueue({
       workerUrl: getWorkerUrl('recognitionWorker'),
       maxTaskCount: MAX_INTERACTIVE_TASK_COUNT,
-      timeoutMs: TASK_TIMEOUT_MS,
+      timeoutMs: WORKER_TIMEOUT_MS,
       niceIncrement: 5,
     }),
     // The concurrency of the job runner bounds this queue.
     moderation: createWorkerQueue({
       workerUrl: getWorkerUrl('moderationWorker'),
       maxTaskCount: Infinity,
-      timeoutMs: TASK_TIMEOUT_MS,
+      timeoutMs: WORKER_TIMEOUT_MS,
       niceIncrement: 0,
     }),
   };
   const inference: Inference = {
     textRecognizer: {
       recognizeText: (jpeg, {priority, languageHint}) =>
-        queues[priority].runTask('recognizeText', {jpeg, languageHint}),
+        queues[priority].runTask('recognizeText', {
+          jpeg,
+          languageHint,
+          timeoutMs: RECOGNITION_TIMEOUT_MS,
+        }),
     },
     photoClassifier: {
       classifyPhoto: jpeg => queues.moderation.runTask('classifyPhoto', jpeg),

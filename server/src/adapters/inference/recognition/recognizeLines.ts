@@ -17,7 +17,7 @@ import {
 
 const MIN_LINE_CONFIDENCE = 0.6;
 
-interface Models {
+export interface Models {
   paddle: PaddleModels;
   readWithTesseract: TesseractReader;
 }
