@@ -1,5 +1,8 @@
 import type {Logger} from 'pino';
-import {createInference} from './adapters/inference/createInference.js';
+import {
+  createInference,
+  type Inference,
+} from './adapters/inference/createInference.js';
 import {createSmtpMailer} from './adapters/mail/smtpMailer.js';
 import {createDiskMediaStorage} from './adapters/media/diskMediaStorage.js';
 import {createS3MediaStorage} from './adapters/media/s3MediaStorage.js';
@@ -16,6 +19,7 @@ export interface ClosableDependencies extends Dependencies {
 export async function createDependencies(
   configuration: Configuration,
   logger: Logger,
+  loadInference: () => Promise<Inference> = createInference,
 ): Promise<ClosableDependencies> {
   const pool = createPool(
     configuration.DATABASE_URL,
@@ -26,7 +30,7 @@ export async function createDependencies(
     'S3_BUCKET' in configuration
       ? await createS3MediaStorage(configuration)
       : await createDiskMediaStorage(configuration.MEDIA_DIRECTORY);
-  const inference = await createInference();
+  const inference = await loadInference();
   return {
     settings: getSettings(configuration),
     pool,

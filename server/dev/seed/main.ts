@@ -1,3 +1,4 @@
+import type {Inference} from '../../src/adapters/inference/createInference.js';
 import {exitOnStartupError} from '../../src/configuration.js';
 import {createDependencies} from '../../src/createDependencies.js';
 import {createLogger} from '../../src/logger.js';
@@ -11,11 +12,26 @@ import {
 } from './seedSampleData.js';
 import {getEmail} from './seedUsers.js';
 
+/** The samples are activated without moderation, so the models need not be loaded. */
+function skipInference(): Promise<Inference> {
+  const refuse = (): Promise<never> =>
+    Promise.reject(new Error('The seed loads no inference model'));
+  return Promise.resolve({
+    textRecognizer: {recognizeText: refuse},
+    photoClassifier: {classifyPhoto: refuse},
+    close: () => Promise.resolve(),
+  });
+}
+
 async function runSeed(): Promise<void> {
   const configuration = loadDevelopmentConfiguration();
   const logger = createLogger(configuration.LOG_LEVEL);
   await prepareDatabase(configuration.DATABASE_URL, logger);
-  const dependencies = await createDependencies(configuration, logger);
+  const dependencies = await createDependencies(
+    configuration,
+    logger,
+    skipInference,
+  );
   const isAdded = await seedSampleData(dependencies).finally(() =>
     dependencies.close(),
   );
