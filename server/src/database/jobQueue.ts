@@ -1,4 +1,4 @@
-import type {Database} from './queries.js';
+import {type Database, queryColumn} from './queries.js';
 
 /** Every job and its payload. A job can run more than once, so each handler is idempotent. */
 export interface JobPayloads {
@@ -51,11 +51,21 @@ export function enqueueJob<Name extends JobName>(
   return enqueueJobs(database, name, [payload], options);
 }
 
+/** Makes the jobs that these worker pools hold available again. */
+export async function unlockWorkerPools(
+  database: Database,
+  workerPoolIds: string[],
+): Promise<void> {
+  await database.query('SELECT graphile_worker.force_unlock_workers($1)', [
+    workerPoolIds,
+  ]);
+}
+
 /** Frees the jobs of a killed process, which graphile-worker would keep locked for 4 hours. */
 export async function unlockAbandonedJobs(database: Database): Promise<void> {
-  await database.query(
-    `SELECT graphile_worker.force_unlock_workers(array(
-       SELECT DISTINCT locked_by FROM graphile_worker.jobs WHERE locked_at < now() - interval '2 minutes'
-     ))`,
+  const workerPoolIds = await queryColumn<string>(
+    database,
+    "SELECT DISTINCT locked_by FROM graphile_worker.jobs WHERE locked_at < now() - interval '2 minutes'",
   );
+  await unlockWorkerPools(database, workerPoolIds);
 }

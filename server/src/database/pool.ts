@@ -7,9 +7,12 @@ export const CONNECTION_OPTIONS = {
   keepAliveInitialDelayMillis: 10_000,
 };
 
-// Socket failures; SQLSTATE classes 08 (connection) and 57P (shutdown); 53300 (too many connections).
+// Socket and DNS failures; SQLSTATE classes 08 (connection) and 57P (shutdown); 53300 (too many connections).
 const UNAVAILABLE_CODE =
-  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08...|57P..|53300)$/;
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN|08...|57P..|53300)$/;
+// pg's own errors for a lost connection and an exhausted pool have no code.
+const UNAVAILABLE_MESSAGE =
+  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;
 
 export function createPool(
   databaseUrl: string,
@@ -39,9 +42,10 @@ export function createPool(
 }
 
 export function isConnectionError(error: unknown): boolean {
-  return (
-    error instanceof Error &&
-    'code' in error &&
-    UNAVAILABLE_CODE.test(String(error.code))
-  );
+  if (!(error instanceof Error)) {
+    return false;
+  }
+  return 'code' in error
+    ? UNAVAILABLE_CODE.test(String(error.code))
+    : UNAVAILABLE_MESSAGE.test(error.message);
 }

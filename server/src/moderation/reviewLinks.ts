@@ -1,5 +1,5 @@
 import type {Dependencies} from '../dependencies.js';
-import {ApiError} from '../http/errors.js';
+import {readPhoto} from '../photos/storage.js';
 import {addMilliseconds, DAY_MS} from '../utils/time.js';
 import {
   deleteObsoleteReviewLinks,
@@ -25,13 +25,12 @@ export async function refreshReviewLinks({
 }
 
 export async function readReviewPhoto(
-  {pool, clock, mediaStorage}: Dependencies,
+  dependencies: Dependencies,
   token: string,
 ): Promise<Buffer> {
-  const key = await findReviewMediaKey(pool, token, clock.now());
-  const photo = key && (await mediaStorage.read(key));
-  if (!photo) {
-    throw new ApiError('notFound');
-  }
-  return photo;
+  const {pool, clock} = dependencies;
+  return readPhoto(
+    dependencies,
+    await findReviewMediaKey(pool, token, clock.now()),
+  );
 }

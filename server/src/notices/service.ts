@@ -2,6 +2,7 @@ import {createPage, parseCursor} from '../database/pagination.js';
 import type {Database, Transaction} from '../database/queries.js';
 import type {Dependencies} from '../dependencies.js';
 import {ApiError} from '../http/errors.js';
+import {readPhoto} from '../photos/storage.js';
 import {isSignedQueryValid, type SignedQuery} from './photoLinks.js';
 import {
   findOwnNotices,
@@ -67,20 +68,17 @@ export async function listOwnNotices(
 }
 
 export async function readNoticePhoto(
-  {pool, settings, clock, mediaStorage}: Dependencies,
+  dependencies: Dependencies,
   noticeId: string,
   variant: PhotoVariant,
   query: SignedQuery,
 ): Promise<Buffer> {
+  const {pool, settings, clock} = dependencies;
   const notice = await findPhotoKeys(pool, noticeId);
   const isPublic =
     notice && isPublicStatus(notice.status) && !notice.isPosterSuspended;
   const isAllowed =
     isPublic || isSignedQueryValid(settings, noticeId, query, clock.now());
   const key = variant === 'photo.jpg' ? notice?.photoKey : notice?.thumbKey;
-  const photo = isAllowed && key ? await mediaStorage.read(key) : null;
-  if (!photo) {
-    throw new ApiError('notFound');
-  }
-  return photo;
+  return readPhoto(dependencies, isAllowed ? key : null);
 }

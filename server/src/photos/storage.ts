@@ -3,6 +3,10 @@ import {enqueueJob} from '../database/jobQueue.js';
 import type {Dependencies} from '../dependencies.js';
 import {ApiError} from '../http/errors.js';
 
+function throwUnavailable(cause: unknown): never {
+  throw new ApiError('serviceUnavailable', {cause});
+}
+
 export function isPhotoKey(key: string): boolean {
   return /^[0-9a-f-]{36}\.jpg$/.test(key);
 }
@@ -13,10 +17,20 @@ export async function storePhoto(
   jpeg: Buffer,
 ): Promise<string> {
   const key = `${randomUUID()}.jpg`;
-  await mediaStorage.write(key, jpeg).catch((cause: unknown) => {
-    throw new ApiError('serviceUnavailable', {cause});
-  });
+  await mediaStorage.write(key, jpeg).catch(throwUnavailable);
   return key;
+}
+
+/** Throws notFound without a key or a file. */
+export async function readPhoto(
+  {mediaStorage}: Dependencies,
+  key: string | null | undefined,
+): Promise<Buffer> {
+  const photo = key && (await mediaStorage.read(key).catch(throwUnavailable));
+  if (!photo) {
+    throw new ApiError('notFound');
+  }
+  return photo;
 }
 
 /** Deletes the files if `write` refuses the request. After any other error its commit may have succeeded, so they stay. */

@@ -7,6 +7,7 @@ import type {TestServer} from './testServer.js';
 
 // Requests as the app sends them. Each takes a new idempotency key unless it is given one.
 
+type Api = Pick<TestServer, 'request'>;
 type FormFields = Record<string, string | number | string[]>;
 
 interface PublishOptions {
@@ -16,7 +17,7 @@ interface PublishOptions {
 }
 
 export async function requestPublish(
-  server: TestServer,
+  server: Api,
   user: TestUser,
   {fields, photo, key = randomUUID()}: PublishOptions = {},
 ): Promise<Response> {
@@ -37,7 +38,7 @@ export async function requestPublish(
 }
 
 export async function getNotice(
-  server: TestServer,
+  server: Api,
   noticeId: string,
   viewer?: TestUser,
 ): Promise<Notice> {
@@ -60,7 +61,7 @@ export async function publishNotice(
 }
 
 export function requestVote(
-  server: TestServer,
+  server: Api,
   user: TestUser,
   noticeId: string,
   value: VoteValue,
@@ -75,7 +76,7 @@ export function requestVote(
 }
 
 export function requestComment(
-  server: TestServer,
+  server: Api,
   user: TestUser,
   noticeId: string,
   fields: object = {},
@@ -90,7 +91,7 @@ export function requestComment(
 }
 
 export async function getProfile(
-  server: TestServer,
+  server: Api,
   user: {token: string},
 ): Promise<Profile> {
   return (await server.request(user).get('/me').expect(200)).body;

@@ -8,7 +8,6 @@ import {afterAll, beforeAll, beforeEach} from 'vitest';
 import {dropDatabase} from '../../dev/database.js';
 import {createDiskMediaStorage} from '../../src/adapters/media/diskMediaStorage.js';
 import {createApp} from '../../src/app.js';
-import {createJobLogger} from '../../src/database/jobLogger.js';
 import {
   enqueueJob,
   type JobName,
@@ -17,7 +16,7 @@ import {
 import {createPool} from '../../src/database/pool.js';
 import {queryColumn, queryRows} from '../../src/database/queries.js';
 import type {Dependencies} from '../../src/dependencies.js';
-import {createTaskList} from '../../src/jobs.js';
+import {createRunnerOptions} from '../../src/jobRunner.js';
 import {createLogger} from '../../src/logger.js';
 import {type RunningServer, startServer} from '../../src/server.js';
 import {Fakes, TestClock} from './fakes.js';
@@ -118,16 +117,9 @@ export class TestServer {
 
   /** Runs every job that is due, including those that they enqueue. Throws if one fails. */
   async drainJobs(concurrency = 1): Promise<void> {
-    const {pool, logger} = this.dependencies;
-    await runOnce({
-      pgPool: pool,
-      taskList: createTaskList(this.dependencies),
-      logger: createJobLogger(logger),
-      concurrency,
-      noHandleSignals: true,
-    });
+    await runOnce({...createRunnerOptions(this.dependencies), concurrency});
     const errors = await queryColumn<string>(
-      pool,
+      this.pool,
       'SELECT last_error FROM graphile_worker.jobs WHERE last_error IS NOT NULL',
     );
     if (errors.length > 0) {
