@@ -8,6 +8,7 @@ import {
 } from '../../dev/device/deviceSettings';
 import {createUser, publishNotice, voteOnNotice} from '../support/apiActions';
 import {
+  keepDraftAndCloseCamera,
   openOutbox,
   photographSign,
   pressButton,
@@ -59,13 +60,7 @@ test('camera', async ({server, openPhone, captureScreen, t}) => {
       promptAnswers: {camera: 'requestable'},
     },
   });
-  const captureTab = page.getByRole('tab', {name: t('common.tab.Capture')});
-  const reopenCamera = async (patch: DeviceSettingsPatch): Promise<void> => {
-    await updateDevice(page, patch);
-    await page.reload();
-    await captureTab.click();
-  };
-  await captureTab.click();
+  await page.getByRole('tab', {name: t('common.tab.Capture')}).click();
   await waitForText(page, t('capture.permission.title'));
   await captureScreen(page, 'capture-camera-denied');
 
@@ -73,11 +68,11 @@ test('camera', async ({server, openPhone, captureScreen, t}) => {
   await waitForText(page, t('common.permission.camera.title'));
   await captureScreen(page, 'capture-camera-blocked');
 
-  await reopenCamera({permissions: {camera: 'granted'}});
+  await updateDevice(page, {permissions: {camera: 'granted'}});
   await waitForText(page, t('capture.location.found'));
   await captureScreen(page, 'capture');
 
-  await reopenCamera({permissions: {location: 'blocked'}});
+  await updateDevice(page, {permissions: {location: 'blocked'}});
   await pressButton(page, t('capture.flashOn'));
   await waitForText(page, t('capture.location.off'));
   await captureScreen(page, 'capture-location-off');
@@ -94,6 +89,7 @@ test('review and publish', async ({server, openPhone, captureScreen, t}) => {
   });
   const releaseOcr = await holdRequests(page, `${server.url}/ocr`);
   await photographSign(page, t);
+  await waitForText(page, t('review.recognition.reading.title'));
   await captureScreen(page, 'review-reading');
 
   releaseOcr();
@@ -183,7 +179,8 @@ test('moderation results', async ({server, openPhone, captureScreen, t}) => {
   await expect
     .poll(() =>
       server.query(
-        `UPDATE notices SET status = 'Pending', flagged_at = now()
+        `UPDATE notices
+         SET status = 'Pending', flagged_at = now(), flag_reason = 'uncertainPhoto'
          WHERE poster_id = $1 AND status = 'Active' RETURNING id`,
         [user.id],
       ),
@@ -257,9 +254,7 @@ test('duplicate and outbox', async ({server, openPhone, captureScreen, t}) => {
 
   await pressButton(page, t('review.result.snapAnother'));
   await pressButton(page, t('capture.shutter'));
-  await pressButton(page, t('common.back'));
-  await pressButton(page, t('review.leave.keep'));
-  await pressButton(page, t('common.close'));
+  await keepDraftAndCloseCamera(page, t);
   await page.getByRole('tab', {name: t('common.tab.Feed')}).click();
   await page.getByRole('button', {name: notice.title}).first().click();
   await page.getByRole('button', {name: t('notice.vote.open')}).click();
@@ -267,7 +262,9 @@ test('duplicate and outbox', async ({server, openPhone, captureScreen, t}) => {
   await openOutbox(page, t);
   await captureScreen(page, 'outbox');
 
-  await page.getByText(t('outbox.continue')).scrollIntoViewIfNeeded();
+  await page
+    .getByRole('button', {name: t('outbox.continue')})
+    .scrollIntoViewIfNeeded();
   await captureScreen(page, 'outbox-bottom');
 
   await pressButton(

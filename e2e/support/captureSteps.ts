@@ -23,6 +23,19 @@ export async function pressButton(page: Page, name: string): Promise<void> {
   await page.getByRole('button', {name, exact: true}).click();
 }
 
+export async function keepDraftAndCloseCamera(
+  page: Page,
+  t: TFunction,
+): Promise<void> {
+  await pressButton(page, t('common.back'));
+  await pressButton(page, t('review.leave.keep'));
+  // The sheet's backdrop has the same name until it has faded out.
+  const closeButton = page.getByRole('button', {name: t('common.close')});
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(closeButton).toHaveCount(1);
+  await closeButton.click();
+}
+
 export async function openOutbox(page: Page, t: TFunction): Promise<void> {
   await page.getByRole('tab', {name: t('common.tab.Profile')}).click();
   await page

@@ -80,6 +80,7 @@ export default {
     description:
       'We read the photo while you were editing. A wrong digit would send people to a stranger.',
     confirm: 'Yes, publish',
+    edit: 'Correct them',
   },
   duplicate: {
     title: 'Same sign?',

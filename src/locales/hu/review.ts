@@ -10,7 +10,7 @@ export default {
   zoomPhoto: 'Fotó nagyítása',
   recognition: {
     reading: {
-      title: 'Olvassuk a hirdetést…',
+      title: 'Beolvasás…',
       description: 'Közben már írhatsz is.',
     },
     read: {
@@ -44,7 +44,7 @@ export default {
     },
   },
   form: {
-    title: 'Cím',
+    title: 'A hirdetés címe',
     titlePlaceholder: 'Például: Baristát keresünk',
     phones: {
       label: 'Telefon',
@@ -84,6 +84,7 @@ export default {
     description:
       'Szerkesztés közben beolvastuk a fotót. Egy rossz számjegy, és egy idegent hívnak fel.',
     confirm: 'Igen, közzéteszem',
+    edit: 'Javítom',
   },
   duplicate: {
     title: 'Ugyanaz a hirdetés?',

@@ -84,6 +84,7 @@ export default {
     description:
       'Odczytaliśmy zdjęcie w trakcie edycji. Jedna błędna cyfra i ktoś zadzwoni do obcej osoby.',
     confirm: 'Tak, opublikuj',
+    edit: 'Popraw',
   },
   duplicate: {
     title: 'To samo ogłoszenie?',

@@ -38,7 +38,7 @@ export default function ContactCheckSheet({
         <Button label={t('review.contactCheck.confirm')} onPress={onConfirm} />
         <Button
           variant="secondary"
-          label={t('common.discard.cancel')}
+          label={t('review.contactCheck.edit')}
           onPress={sheetProps.onClose}
         />
       </View>

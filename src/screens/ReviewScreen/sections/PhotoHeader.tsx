@@ -68,7 +68,7 @@ export default function PhotoHeader({
   const status = getRecognitionStatus(draft, isOnline, isError && !isFetching);
 
   return (
-    <View className="-mb-2 flex-row gap-3.5">
+    <View className="-mb-2 flex-row items-start gap-3.5">
       <ZoomablePhoto
         uri={uri}
         category={draft.values.category ?? 'other'}
