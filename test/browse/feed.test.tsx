@@ -99,6 +99,22 @@ describe('onboarding', () => {
   });
 });
 
+test('a device origin follows the GPS position on return to the foreground', async () => {
+  const app = await createTestApp({isOnboarded: false});
+  renderApp(app);
+  await pressControl('Skip');
+  await pressControl('Use my location');
+  await screen.findByLabelText('Budapest, change location');
+
+  act(() => focusManager.setFocused(false));
+  app.adapters.device.position = {lat: 52.2297, lng: 21.0122};
+  act(() => focusManager.setFocused(true));
+
+  expect(
+    await screen.findByLabelText('Warszawa, change location'),
+  ).toBeVisible();
+});
+
 describe('filters', () => {
   test('default to 10 km, any date and every category', async () => {
     const app = await openFeed();
@@ -123,6 +139,18 @@ describe('filters', () => {
       }),
     );
     expect(socket.sentMessages.at(-1)).toMatchObject({radiusKm: 3});
+  });
+
+  test('persist across a restart', async () => {
+    const app = await openFeed();
+    await pressControl('Driving', 'checkbox');
+
+    screen.unmount();
+    renderApp(app);
+
+    expect(
+      await screen.findByRole('checkbox', {name: 'Driving'}),
+    ).toBeChecked();
   });
 
   test('a region that uses miles shows miles', async () => {

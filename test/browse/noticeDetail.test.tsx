@@ -1,6 +1,7 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import type {Comment, Notice, Profile} from '@/api/generated/api';
+import {MAX_SAVED_NOTICE_COUNT} from '@/atoms/savedNotices';
 
 import {buildNotice, buildProfile} from '../support/fixtures';
 import {createTestApp, renderApp, type TestApp} from '../support/renderApp';
@@ -94,6 +95,21 @@ describe('opening', () => {
       token: 'token',
     });
   });
+});
+
+test('a bookmark past the limit is refused with the reason', async () => {
+  const savedNotices = Array.from(
+    {length: MAX_SAVED_NOTICE_COUNT},
+    (_, index) => ({id: String(index), title: 'Job'}),
+  );
+  await openNotice({
+    prepare: ({adapters}) =>
+      adapters.storage.setString('savedNotices', JSON.stringify(savedNotices)),
+  });
+
+  await pressControl('Save this job');
+
+  expect(await screen.findByText(/up to 100 saved jobs/)).toBeOnTheScreen();
 });
 
 describe('contacts', () => {

@@ -21,7 +21,7 @@ export default function ChipGroup({
       <View
         role={role}
         aria-label={label}
-        className="flex-row flex-wrap gap-x-2">
+        className="flex-row flex-wrap gap-x-1.5">
         {children}
       </View>
     </View>

@@ -3,8 +3,6 @@ import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 
 import type {Notice} from '@/api/generated/api';
 import Touchable from '@/components/Touchable';
@@ -17,14 +15,12 @@ interface PhotoSectionProps {
 }
 
 export default function PhotoSection({
-  notice: {id, photoUrl, thumbUrl, category},
+  notice: {photoUrl, thumbUrl, category},
   height,
 }: PhotoSectionProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {top} = useSafeAreaInsets();
   const CategoryIcon = CATEGORY_ICONS[category];
-  const gradientId = `scrim-${id}`;
   return (
     <View className="items-center justify-center bg-secondary" style={{height}}>
       <CategoryIcon size={56} color={color.disabled} />
@@ -44,18 +40,6 @@ export default function PhotoSection({
                 />
               ),
           )}
-          {/* Keeps the white status bar legible over a bright photo. */}
-          <View>
-            <Svg width="100%" height={top * 2}>
-              <Defs>
-                <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-                  <Stop offset="0" stopColor={color.black} stopOpacity={0.55} />
-                  <Stop offset="1" stopColor={color.black} stopOpacity={0} />
-                </LinearGradient>
-              </Defs>
-              <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-            </Svg>
-          </View>
           <View className="absolute bottom-9 right-5 size-8 items-center justify-center rounded-full bg-black/60">
             <Maximize2 size={16} color={color.white} />
           </View>

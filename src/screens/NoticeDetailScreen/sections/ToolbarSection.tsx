@@ -13,6 +13,7 @@ import {isPublic} from '@/utils/noticeRules';
 
 import NoticeMenu from '../components/NoticeMenu';
 import SaveButton from '../components/SaveButton';
+import StatusBarScrim from '../components/StatusBarScrim';
 
 export const TOOLBAR_HEIGHT = 56;
 
@@ -37,6 +38,7 @@ export default function ToolbarSection({
         isOpaque && 'border-b border-border bg-white',
       )}
       style={{paddingTop: top, height: top + TOOLBAR_HEIGHT}}>
+      {!isOpaque && <StatusBarScrim />}
       <IconButton
         isFloating
         icon={ChevronLeft}
