@@ -40,4 +40,4 @@ async function buildMapData(packagesDirectory?: string): Promise<void> {
   );
 }
 
-buildMapData(process.argv[2]);
+void buildMapData(process.argv[2]);

@@ -81,9 +81,9 @@ export function readCountries(
     path.join(packagesDirectory, `world-atlas/countries-${scale}.json`),
     'utf8',
   );
-  const countries: FeatureCollection<Polygon | MultiPolygon> = JSON.parse(
+  const countries = JSON.parse(
     runTool('topo2geo', ['countries=-'], topology),
-  );
+  ) as FeatureCollection<Polygon | MultiPolygon>;
   const mesh = runTool(
     'topomerge',
     ['--mesh', '--filter', 'a !== b', 'borders=countries'],
@@ -100,7 +100,9 @@ export function readCountries(
       )
       .flatMap(splitAtAntimeridian)
       .map(createPolygon),
-    borders: JSON.parse(runTool('topo2geo', ['borders=-'], mesh)).features,
+    borders: (
+      JSON.parse(runTool('topo2geo', ['borders=-'], mesh)) as FeatureCollection
+    ).features,
   };
 }
 
@@ -129,9 +131,9 @@ export function readWater(
     packagesDirectory,
     '@geo-maps/earth-waterbodies-25m/map.geo.json',
   );
-  const {geometries}: GeometryCollection<MultiPolygon> = JSON.parse(
+  const {geometries} = JSON.parse(
     fs.readFileSync(inputPath, 'utf8'),
-  );
+  ) as GeometryCollection<MultiPolygon>;
   const [rivers = [], lakes = [], seas = []] = geometries.map(({coordinates}) =>
     coordinates
       .filter(rings => intersectsBounds(rings, bounds))

@@ -50,7 +50,7 @@ async function renderMap(element: ReactElement): Promise<void> {
 }
 
 const finishDrawing = (): Promise<void> =>
-  act(async () => adapters.map.getViewProps().onIdle());
+  act(() => Promise.resolve(adapters.map.getViewProps().onIdle()));
 
 describe('MiniMap', () => {
   const miniMap = (

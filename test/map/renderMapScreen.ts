@@ -50,7 +50,7 @@ export async function renderMapScreen({
 export function getMapRequests({server}: TestApp): GetMapContentParams[] {
   return server.history.get
     .filter(request => request.url === '/map')
-    .map(request => request.params);
+    .map(request => request.params as GetMapContentParams);
 }
 
 export function getOverlayFeatures(
@@ -66,5 +66,7 @@ export async function pressMap(
   features: Feature[],
 ): Promise<void> {
   const {camera, onPress} = adapters.map.getViewProps();
-  await act(async () => onPress?.(features, [camera.lng, camera.lat]));
+  await act(() =>
+    Promise.resolve(onPress?.(features, [camera.lng, camera.lat])),
+  );
 }

@@ -84,8 +84,8 @@ export default function BrowserMapView({
       loadedMap
         ?.getSource<GeoJSONSource>(overlayId)
         ?.getClusterLeaves(
-          properties?.cluster_id,
-          properties?.point_count,
+          Number(properties?.cluster_id),
+          Number(properties?.point_count),
           0,
         ) ?? [],
     async setSourceVisibility(sourceId, isVisible) {
@@ -138,15 +138,21 @@ export default function BrowserMapView({
     const map = createMap(containerRef.current);
     map.touchZoomRotate.disableRotation();
     map.getCanvas().tabIndex = -1;
-    map.once('load', () => {
-      map.on('moveend', () => handleMoveEnd(map));
-      map.on('idle', () => handleIdle());
-      map.on('click', ({point}) => handleClick(map, point));
-      setLoadedMap(map);
-      handleMoveEnd(map);
-    });
+    map.on('load', () => setLoadedMap(map));
     return () => map.remove();
   }, []);
+
+  // Events start only now, because their handlers may call the handle.
+  useEffect(() => {
+    if (loadedMap) {
+      loadedMap.on('moveend', () => handleMoveEnd(loadedMap));
+      loadedMap.on('idle', () => handleIdle());
+      loadedMap.on('click', ({point}) => handleClick(loadedMap, point));
+      handleMoveEnd(loadedMap);
+      // The first `idle` event may have passed already.
+      loadedMap.triggerRepaint();
+    }
+  }, [loadedMap]);
 
   useEffect(() => {
     if (loadedMap && camera !== appliedCamera.current) {

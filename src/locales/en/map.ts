@@ -38,8 +38,8 @@ export default {
   list: {
     open: 'List the jobs on the map',
     title: 'Jobs on the map',
-    cluster_one: '{{count}} job',
-    cluster_other: '{{count}} jobs',
+    cluster_one: '{{count, number}} job',
+    cluster_other: '{{count, number}} jobs',
     clusterHint: 'Zoom in to see them',
     showMore: 'Show more',
   },

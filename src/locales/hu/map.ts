@@ -46,8 +46,8 @@ export default {
   list: {
     open: 'A térképen lévő állások listája',
     title: 'Állások a térképen',
-    cluster_one: '{{count}} állás',
-    cluster_other: '{{count}} állás',
+    cluster_one: '{{count, number}} állás',
+    cluster_other: '{{count, number}} állás',
     clusterHint: 'Nagyíts rá a részletekért',
     showMore: 'Továbbiak',
   },

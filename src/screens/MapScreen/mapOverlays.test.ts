@@ -44,9 +44,9 @@ test('a pin counts one notice and a server cluster all of its notices', () => {
     clusters: [{lat: 52, lng: 21, count: 40}],
   });
 
-  expect(data.features.map(({properties}) => properties?.noticeCount)).toEqual([
-    1, 40,
-  ]);
+  expect(
+    data.features.map(({properties}): unknown => properties?.noticeCount),
+  ).toEqual([1, 40]);
 });
 
 test('every status and category has a sprite', () => {
@@ -56,7 +56,7 @@ test('every status and category has a sprite', () => {
 
   const {data} = createMarkerOverlay({pins, clusters: []});
 
-  expect(data.features.map(({properties}) => properties?.icon).sort()).toEqual(
-    Object.keys(sprites).sort(),
-  );
+  expect(
+    data.features.map(({properties}): unknown => properties?.icon).sort(),
+  ).toEqual(Object.keys(sprites).sort());
 });

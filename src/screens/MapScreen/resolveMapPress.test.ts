@@ -34,7 +34,7 @@ function pressFeatures(
     features,
     {lat: 47.5, lng: 19},
     {...viewport, zoom},
-    {getClusterLeaves: async () => leaves},
+    {getClusterLeaves: () => Promise.resolve(leaves)},
   );
 }
 

@@ -30,7 +30,8 @@ function toMarkers(features: Feature[]): Marker[] {
       return [];
     }
     const [lng = 0, lat = 0] = geometry.coordinates;
-    return [{lat, lng, feature, noticeId: properties.noticeId}];
+    const noticeId = properties.noticeId as string | undefined;
+    return [{lat, lng, feature, noticeId}];
   });
 }
 

@@ -2,7 +2,8 @@ import type {City, CityRow} from './types';
 
 /** The inline `require` keeps 1 MB of data out of the start-up path. */
 export function getCityRows(): CityRow[] {
-  return require('@/assets/cities/cities.json');
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return require('@/assets/cities/cities.json') as CityRow[];
 }
 
 export function createCity(row: CityRow, index: number): City {

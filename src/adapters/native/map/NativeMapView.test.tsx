@@ -1,6 +1,7 @@
 import {Camera, GeoJSONSource, Map} from '@maplibre/maplibre-react-native';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import type {Feature} from 'geojson';
+import type * as React from 'react';
 import {createRef, type ReactNode, type Ref} from 'react';
 
 import type {MapHandle, MapViewProps} from '@/adapters/mapTypes';
@@ -21,9 +22,9 @@ const cluster: Feature = {
 };
 
 const mockMethods = {
-  getViewState: async () => viewState,
-  getCenter: async () => viewState.center,
-  project: async () => [200, 300],
+  getViewState: () => Promise.resolve(viewState),
+  getCenter: () => Promise.resolve(viewState.center),
+  project: () => Promise.resolve([200, 300]),
   queryRenderedFeatures: jest.fn(),
   setSourceVisibility: jest.fn(),
   easeTo: jest.fn(),
@@ -31,7 +32,7 @@ const mockMethods = {
 };
 
 jest.mock('@maplibre/maplibre-react-native', () => {
-  const react = jest.requireActual<typeof import('react')>('react');
+  const react = jest.requireActual<typeof React>('react');
   const createStub = () =>
     function Stub(props: {ref: Ref<unknown>; children: ReactNode}): ReactNode {
       react.useImperativeHandle(props.ref, () => mockMethods);
@@ -69,9 +70,13 @@ const props: MapViewProps = {
 const warsaw = {lat: 52.2, lng: 21, zoom: 15};
 
 const emitMapEvent = (name: string, nativeEvent?: object): Promise<void> =>
-  act(async () => screen.UNSAFE_getByType(Map).props[name]({nativeEvent}));
+  act(() => {
+    fireEvent(screen.UNSAFE_getByType(Map), name, {nativeEvent});
+    return Promise.resolve();
+  });
 
 beforeEach(() => {
+  jest.useFakeTimers();
   jest.clearAllMocks();
   render(<NativeMapView {...props} />);
 });
@@ -86,20 +91,20 @@ test('the first camera is the initial view state, longitude first', () => {
 });
 
 test('the viewport is reported once the map has loaded', async () => {
-  await emitMapEvent('onDidFinishLoadingMap');
+  await emitMapEvent('didFinishLoadingMap');
 
   expect(props.onViewportChange).toHaveBeenCalledWith(expectedViewport);
 });
 
 test('a region change before the map has loaded is ignored', async () => {
-  await emitMapEvent('onRegionDidChange', {...viewState, center: [0, 0]});
+  await emitMapEvent('regionDidChange', {...viewState, center: [0, 0]});
 
   expect(props.onViewportChange).not.toHaveBeenCalled();
 });
 
 test('a region change after the map has loaded is reported', async () => {
-  await emitMapEvent('onDidFinishLoadingMap');
-  await emitMapEvent('onRegionDidChange', {...viewState, zoom: 14});
+  await emitMapEvent('didFinishLoadingMap');
+  await emitMapEvent('regionDidChange', {...viewState, zoom: 14});
 
   expect(props.onViewportChange).toHaveBeenLastCalledWith({
     ...expectedViewport,
@@ -111,7 +116,7 @@ test('a camera set during loading is applied after it', async () => {
   screen.rerender(<NativeMapView {...props} camera={warsaw} />);
   expect(mockMethods.easeTo).not.toHaveBeenCalled();
 
-  await emitMapEvent('onDidFinishLoadingMap');
+  await emitMapEvent('didFinishLoadingMap');
 
   expect(mockMethods.easeTo.mock.calls).toEqual([
     [{center: [21, 52.2], zoom: 15, duration: 400}],
@@ -121,20 +126,26 @@ test('a camera set during loading is applied after it', async () => {
 test('the viewport of a replaced camera is not reported', async () => {
   screen.rerender(<NativeMapView {...props} camera={warsaw} />);
 
-  await emitMapEvent('onDidFinishLoadingMap');
+  await emitMapEvent('didFinishLoadingMap');
 
   expect(props.onViewportChange).not.toHaveBeenCalled();
 });
 
-test('a run of frames is followed by one idle event', () => {
-  jest.useFakeTimers();
-  const map = screen.UNSAFE_getByType(Map);
+test('a run of frames is followed by one idle event', async () => {
+  await emitMapEvent('didFinishLoadingMap');
 
-  fireEvent(map, 'didFinishRenderingFrameFully');
-  fireEvent(map, 'didFinishRenderingFrameFully');
+  await emitMapEvent('didFinishRenderingFrameFully');
+  await emitMapEvent('didFinishRenderingFrameFully');
   jest.runAllTimers();
 
   expect(props.onIdle).toHaveBeenCalledTimes(1);
+});
+
+test('a frame before the map has loaded is not idleness', async () => {
+  await emitMapEvent('didFinishRenderingFrameFully');
+  jest.runAllTimers();
+
+  expect(props.onIdle).not.toHaveBeenCalled();
 });
 
 test('a source has the press handler that enables hit testing', () => {
@@ -145,7 +156,7 @@ test.each([
   ['a source', {features: [cluster]}, [cluster]],
   ['the bare map', {}, []],
 ])('a press on %s reports its features', async (_name, event, expected) => {
-  await emitMapEvent('onPress', {...event, lngLat: [19, 47.5]});
+  await emitMapEvent('press', {...event, lngLat: [19, 47.5]});
 
   expect(props.onPress).toHaveBeenCalledWith(expected, [19, 47.5]);
 });

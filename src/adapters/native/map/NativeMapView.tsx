@@ -67,7 +67,11 @@ export default function NativeMapView({
     async getClusterLeaves(overlayId, {properties}) {
       const leaves = await sourceRefs
         .get(overlayId)
-        ?.getClusterLeaves(properties?.cluster_id, properties?.point_count, 0);
+        ?.getClusterLeaves(
+          Number(properties?.cluster_id),
+          Number(properties?.point_count),
+          0,
+        );
       return leaves ?? [];
     },
     async setSourceVisibility(sourceId, isVisible) {
@@ -96,6 +100,7 @@ export default function NativeMapView({
 
   async function handleLoad(): Promise<void> {
     setIsLoaded(true);
+    scheduleIdle();
     // A camera that changed during loading reports its viewport when applied.
     if (camera === appliedCamera.current && mapRef.current) {
       onViewportChange(toViewport(await mapRef.current.getViewState()));
@@ -118,8 +123,9 @@ export default function NativeMapView({
       attribution={false}
       logo={false}
       compass={false}
-      onDidFinishLoadingMap={handleLoad}
-      onDidFinishRenderingFrameFully={scheduleIdle}
+      onDidFinishLoadingMap={() => void handleLoad()}
+      // Before loading ends, a frame can be complete without any tile.
+      onDidFinishRenderingFrameFully={isLoaded ? scheduleIdle : undefined}
       onRegionDidChange={({nativeEvent}) => {
         // Earlier events can describe the default camera at 0, 0.
         if (isLoaded) {

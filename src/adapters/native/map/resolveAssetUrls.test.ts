@@ -8,21 +8,23 @@ const mockAssets = new Set<string>();
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   DocumentDirectoryPath: '/files',
   MainBundlePath: '/bundle',
-  exists: async (path: string) =>
-    [...mockPaths].some(other => `${other}/`.startsWith(`${path}/`)),
-  existsAssets: async (path: string) => mockAssets.has(path),
-  mkdir: async (path: string) => mockPaths.add(path),
-  copyFileAssets: jest.fn(async (_from: string, to: string) =>
-    mockPaths.add(to),
+  exists: (path: string) =>
+    Promise.resolve(
+      [...mockPaths].some(other => `${other}/`.startsWith(`${path}/`)),
+    ),
+  existsAssets: (path: string) => Promise.resolve(mockAssets.has(path)),
+  mkdir: (path: string) => Promise.resolve(mockPaths.add(path)),
+  copyFileAssets: jest.fn((_from: string, to: string) =>
+    Promise.resolve(mockPaths.add(to)),
   ),
-  moveFile: async (from: string, to: string) => {
-    mockPaths.delete(from);
-    mockPaths.add(to);
-  },
-  unlink: async (path: string) =>
+  moveFile: (from: string, to: string) =>
+    Promise.resolve(mockPaths.add(to).delete(from)),
+  unlink: (path: string) => {
     [...mockPaths]
       .filter(other => other.startsWith(path))
-      .forEach(other => mockPaths.delete(other)),
+      .forEach(other => mockPaths.delete(other));
+    return Promise.resolve();
+  },
 }));
 
 beforeEach(() => {
@@ -59,9 +61,9 @@ describe('Android', () => {
   });
 
   test('an interrupted copy is repeated', async () => {
-    jest.mocked(copyFileAssets).mockImplementationOnce(async (_from, to) => {
+    jest.mocked(copyFileAssets).mockImplementationOnce((_from, to) => {
       mockPaths.add(to);
-      throw new Error('ENOSPC');
+      return Promise.reject(new Error('ENOSPC'));
     });
     await expect(resolveAndroidAssetUrls('1.0')).rejects.toThrow('ENOSPC');
 
