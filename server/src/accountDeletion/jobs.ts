@@ -12,6 +12,7 @@ import {
   findMediaKeys,
   findOpenReportTargets,
   lockAffectedNotices,
+  lockPurges,
 } from './repository.js';
 
 export function purgeAccount(
@@ -19,6 +20,7 @@ export function purgeAccount(
   {userId}: JobPayloads['purgeAccount'],
 ): Promise<void> {
   return runTransaction(pool, async transaction => {
+    await lockPurges(transaction);
     const otherNoticeIds = await lockAffectedNotices(transaction, userId);
     await enqueueJob(transaction, 'deleteMediaFiles', {
       keys: await findMediaKeys(transaction, userId),

@@ -23,6 +23,13 @@ export async function closeAccount(
   );
 }
 
+/** Two purges at once deadlock on the rows that refer to both users, such as mutual blocks. */
+export async function lockPurges(transaction: Transaction): Promise<void> {
+  await transaction.query(
+    "SELECT pg_advisory_xact_lock(hashtextextended('purgeAccount', 0))",
+  );
+}
+
 /** Locks every notice that the user has touched, and returns the ids of those that other users posted. */
 export function lockAffectedNotices(
   transaction: Transaction,

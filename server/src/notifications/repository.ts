@@ -2,6 +2,7 @@ import {buildAuthorVisibility} from '../blocks/visibility.js';
 import {type Cursor, PAGE_SIZE} from '../database/pagination.js';
 import {
   type Database,
+  queryExists,
   queryOptionalRow,
   queryRow,
   queryRows,
@@ -170,17 +171,19 @@ export function takeForPush(
   );
 }
 
-/** A session has one token, and a token moves to the account that registered it last. */
-export async function upsertPushDevice(
-  database: Database,
+/** A session has one token, and a token moves to the account that registered it last. Returns false if the session has ended. */
+export function upsertPushDevice(
+  transaction: Transaction,
   user: SessionUser,
   token: string,
   platform: DevicePlatform,
   now: Date,
-): Promise<void> {
-  await database.query(
+): Promise<boolean> {
+  return queryExists(
+    transaction,
     `WITH replaced AS (DELETE FROM push_devices WHERE session_id = $3 AND token <> $1)
-     INSERT INTO push_devices (token, user_id, session_id, platform, updated_at) VALUES ($1, $2, $3, $4, $5)
+     INSERT INTO push_devices (token, user_id, session_id, platform, updated_at)
+     SELECT $1, $2, id, $4, $5 FROM sessions WHERE id = $3 FOR KEY SHARE
      ON CONFLICT (token) DO UPDATE SET user_id = $2, session_id = $3, platform = $4, updated_at = $5`,
     [token, user.id, user.sessionId, platform, now],
   );

@@ -1,10 +1,12 @@
 import {publishEvents} from '../database/events.js';
 import {enqueueJobs} from '../database/jobQueue.js';
 import {createPage, parseCursor} from '../database/pagination.js';
-import type {Transaction} from '../database/queries.js';
+import {runTransaction, type Transaction} from '../database/queries.js';
 import type {Dependencies} from '../dependencies.js';
+import {ApiError} from '../http/errors.js';
 import type {SessionUser} from '../http/route.js';
 import {MAX_NOTIFY_RADIUS_KM} from '../profiles/schemas.js';
+import {lockCallerProfile} from '../profiles/service.js';
 import {getEnclosingBounds} from '../utils/geometry.js';
 import {isPushedKind} from './pushMessages.js';
 import {
@@ -124,7 +126,15 @@ export async function registerPushDevice(
   platform: DevicePlatform,
 ): Promise<void> {
   await pushGateway.register(token);
-  await upsertPushDevice(pool, user, token, platform, clock.now());
+  await runTransaction(pool, async transaction => {
+    // The profile before the session, as account deletion locks them.
+    await lockCallerProfile(transaction, user.id);
+    if (
+      !(await upsertPushDevice(transaction, user, token, platform, clock.now()))
+    ) {
+      throw new ApiError('invalidToken');
+    }
+  });
 }
 
 export function unregisterPushDevice(

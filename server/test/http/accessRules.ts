@@ -23,7 +23,7 @@ export interface AccessRule {
   params?: (fixture: AccessFixture) => Record<string, string>;
   query?: (fixture: AccessFixture) => object;
   /** A multipart request also gets a photo. */
-  body?: (fixture: AccessFixture) => Record<string, string | number>;
+  body?: (fixture: AccessFixture) => Record<string, string | number | string[]>;
 }
 
 export const NEW_EMAIL = 'new@example.com';
