@@ -1,19 +1,44 @@
-import type {ReactElement, Ref} from 'react';
-import {ScrollView, type ScrollViewProps} from 'react-native';
+import type {ReactElement, ReactNode, Ref} from 'react';
+import {type ScrollView, StyleSheet} from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
-/**
- * The scrolling body of a form. ScreenLayout shrinks it when the keyboard
- * opens, and the platform then scrolls the focused field into view.
- */
-export default function FormScrollView(
-  props: ScrollViewProps & {ref?: Ref<ScrollView>},
-): ReactElement {
+/** From the caret to the keyboard: the ActionBar and one line of error text. */
+const CARET_CLEARANCE = 112;
+
+const styles = StyleSheet.create({
+  viewport: {flex: 1},
+  content: {
+    flexGrow: 1,
+    gap: 16,
+    paddingHorizontal: 20,
+    paddingTop: 8,
+    paddingBottom: 24,
+  },
+});
+
+interface FormScrollViewProps {
+  ref?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+/** The scrolling body of a form. It keeps the caret above the keyboard and the ActionBar. */
+export default function FormScrollView({
+  ref,
+  children,
+}: FormScrollViewProps): ReactElement {
   return (
-    <ScrollView
+    <KeyboardAwareScrollView
+      ref={ref as Ref<KeyboardAwareScrollViewRef>}
+      bottomOffset={CARET_CLEARANCE}
+      // Scrolling back would undo a form's scroll to its first error.
+      disableScrollOnKeyboardHide
       keyboardShouldPersistTaps="handled"
-      className="flex-1"
-      contentContainerClassName="grow gap-4 px-5 pb-6 pt-2"
-      {...props}
-    />
+      style={styles.viewport}
+      contentContainerStyle={styles.content}>
+      {children}
+    </KeyboardAwareScrollView>
   );
 }
