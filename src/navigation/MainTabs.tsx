@@ -19,17 +19,18 @@ const renderTabBar = (props: BottomTabBarProps): ReactElement => (
   <TabBar {...props} />
 );
 
+// `getComponent` defers the evaluation of each screen's module (see babel.config.js).
 export default function MainTabs(): ReactElement {
   return (
     <Tab.Navigator
       backBehavior="history"
       tabBar={renderTabBar}
       screenOptions={{headerShown: false}}>
-      <Tab.Screen name="Feed" component={FeedScreen} />
-      <Tab.Screen name="Map" component={MapScreen} />
-      <Tab.Screen name="Capture" component={CaptureScreen} />
-      <Tab.Screen name="Leaderboard" component={LeaderboardScreen} />
-      <Tab.Screen name="Profile" component={ProfileScreen} />
+      <Tab.Screen name="Feed" getComponent={() => FeedScreen} />
+      <Tab.Screen name="Map" getComponent={() => MapScreen} />
+      <Tab.Screen name="Capture" getComponent={() => CaptureScreen} />
+      <Tab.Screen name="Leaderboard" getComponent={() => LeaderboardScreen} />
+      <Tab.Screen name="Profile" getComponent={() => ProfileScreen} />
     </Tab.Navigator>
   );
 }

@@ -37,63 +37,90 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 // bottom sheets and toasts.
 const slideFromBottom = {animation: 'slide_from_bottom'} as const;
 
+// From iOS 26 a swipe anywhere goes back, which competes with dragging a map or photo.
+const edgeSwipeOnly = {fullScreenGestureEnabled: false} as const;
+
+// `getComponent` defers the evaluation of each screen's module (see babel.config.js).
 export default function RootNavigator(): ReactElement {
   const hasOrigin = useAtomValue(originAtom) !== null;
   const userId = useAtomValue(userIdAtom);
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>
       {hasOrigin ? (
-        <Stack.Screen name="Main" component={MainTabs} />
+        <Stack.Screen name="Main" getComponent={() => MainTabs} />
       ) : (
-        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
       )}
       <Stack.Screen
         name="Origin"
-        component={OriginScreen}
+        getComponent={() => OriginScreen}
         options={slideFromBottom}
       />
       <Stack.Screen
         name="Search"
-        component={SearchScreen}
+        getComponent={() => SearchScreen}
         options={{animation: 'fade'}}
       />
-      <Stack.Screen name="Saved" component={SavedScreen} />
+      <Stack.Screen name="Saved" getComponent={() => SavedScreen} />
       <Stack.Screen
         name="NoticeDetail"
-        component={NoticeDetailScreen}
+        getComponent={() => NoticeDetailScreen}
         getId={({params}) => params.noticeId}
       />
       <Stack.Screen
         name="PhotoViewer"
-        component={PhotoViewerScreen}
-        options={{animation: 'fade'}}
+        getComponent={() => PhotoViewerScreen}
+        options={{...edgeSwipeOnly, animation: 'fade'}}
       />
       <Stack.Screen
         name="SignIn"
-        component={SignInScreen}
+        getComponent={() => SignInScreen}
         options={slideFromBottom}
       />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Stack.Screen name="About" getComponent={() => AboutScreen} />
       {userId !== null && (
         <Stack.Group navigationKey={userId}>
-          <Stack.Screen name="AddComment" component={AddCommentScreen} />
-          <Stack.Screen name="Review" component={ReviewScreen} />
-          <Stack.Screen name="PublishResult" component={PublishResultScreen} />
-          <Stack.Screen name="EditNotice" component={EditNoticeScreen} />
-          <Stack.Screen name="Outbox" component={OutboxScreen} />
-          <Stack.Screen name="EditName" component={EditNameScreen} />
-          <Stack.Screen name="Notifications" component={NotificationsScreen} />
+          <Stack.Screen
+            name="AddComment"
+            getComponent={() => AddCommentScreen}
+          />
+          <Stack.Screen
+            name="Review"
+            getComponent={() => ReviewScreen}
+            options={edgeSwipeOnly}
+          />
+          <Stack.Screen
+            name="PublishResult"
+            getComponent={() => PublishResultScreen}
+          />
+          <Stack.Screen
+            name="EditNotice"
+            getComponent={() => EditNoticeScreen}
+            options={edgeSwipeOnly}
+          />
+          <Stack.Screen name="Outbox" getComponent={() => OutboxScreen} />
+          <Stack.Screen name="EditName" getComponent={() => EditNameScreen} />
+          <Stack.Screen
+            name="Notifications"
+            getComponent={() => NotificationsScreen}
+          />
           <Stack.Screen
             name="NotificationSettings"
-            component={NotificationSettingsScreen}
+            getComponent={() => NotificationSettingsScreen}
           />
-          <Stack.Screen name="Password" component={PasswordScreen} />
-          <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
-          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-          <Stack.Screen name="Report" component={ReportScreen} />
-          <Stack.Screen name="ClaimForm" component={ClaimFormScreen} />
-          <Stack.Screen name="MyClaims" component={MyClaimsScreen} />
+          <Stack.Screen name="Password" getComponent={() => PasswordScreen} />
+          <Stack.Screen
+            name="BlockedUsers"
+            getComponent={() => BlockedUsersScreen}
+          />
+          <Stack.Screen
+            name="DeleteAccount"
+            getComponent={() => DeleteAccountScreen}
+          />
+          <Stack.Screen name="Report" getComponent={() => ReportScreen} />
+          <Stack.Screen name="ClaimForm" getComponent={() => ClaimFormScreen} />
+          <Stack.Screen name="MyClaims" getComponent={() => MyClaimsScreen} />
         </Stack.Group>
       )}
     </Stack.Navigator>

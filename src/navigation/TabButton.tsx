@@ -56,7 +56,7 @@ export default function TabButton({
             color={foreground}
             numberOfLines={1}
             allowFontScaling={false}
-            className="-mx-2 max-w-none text-[11px]">
+            className="-mx-2 max-w-[200%] text-[11px]">
             {label}
           </AppText>
         </>
