@@ -1,4 +1,3 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -7,6 +6,7 @@ import {
 import {type ReactElement, useState} from 'react';
 
 import {color} from '@/constant/theme';
+import SheetHost from '@/modals/SheetHost';
 import RootNavigator from '@/navigation/RootNavigator';
 
 import AppEffects from './AppEffects';
@@ -23,10 +23,10 @@ export default function AppNavigation(): ReactElement {
       theme={theme}
       documentTitle={{enabled: false}}
       onReady={() => setIsReady(true)}>
-      <BottomSheetModalProvider>
+      <SheetHost>
         <RootNavigator />
         {isReady && <AppEffects />}
-      </BottomSheetModalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 }

@@ -1,8 +1,13 @@
 import {focusManager, onlineManager} from '@tanstack/react-query';
 import {useEffect} from 'react';
-import {AppState} from 'react-native';
+import {AppState, type AppStateStatus} from 'react-native';
 
 import type {NetworkAdapter} from '@/adapters/types';
+
+/** iOS is `inactive` behind a permission prompt, which is not the background. */
+function updateFocus(state: AppStateStatus): void {
+  focusManager.setFocused(state !== 'background');
+}
 
 /** Feeds connectivity and the foreground state to react-query, their one source in the app. */
 export function useDeviceState(network: NetworkAdapter): void {
@@ -11,10 +16,9 @@ export function useDeviceState(network: NetworkAdapter): void {
   }, [network]);
 
   useEffect(() => {
-    // iOS is `inactive` behind a permission prompt, which is not the background.
-    const subscription = AppState.addEventListener('change', state =>
-      focusManager.setFocused(state !== 'background'),
-    );
+    // Android can start a new activity in a runtime that last saw `background`.
+    updateFocus(AppState.currentState);
+    const subscription = AppState.addEventListener('change', updateFocus);
     return () => subscription.remove();
   }, []);
 }

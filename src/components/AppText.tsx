@@ -21,6 +21,7 @@ export const MAX_FONT_SCALE = 1.6;
 interface AppTextProps extends TextProps {
   variant?: keyof typeof variantClassNames;
   color?: ColorName;
+  'aria-live'?: 'polite';
 }
 
 export default function AppText({
@@ -28,11 +29,14 @@ export default function AppText({
   color = 'primary',
   className,
   style,
+  'aria-live': liveRegion,
   ...textProps
 }: AppTextProps): ReactElement {
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // Unlike View, Text ignores `aria-live` on a phone.
+      accessibilityLiveRegion={liveRegion}
       className={mergeClassNames(variantClassNames[variant], className)}
       style={[{color: palette[color]}, style]}
       {...textProps}

@@ -5,7 +5,6 @@ import {
 } from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
 
 import ConfirmSheet from './ConfirmSheet';
 
@@ -19,10 +18,7 @@ export default function DiscardChangesSheet({
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasChanges, ({data}) => {
-    Keyboard.dismiss();
-    setHeldAction(data.action);
-  });
+  usePreventRemove(hasChanges, ({data}) => setHeldAction(data.action));
 
   return (
     <ConfirmSheet

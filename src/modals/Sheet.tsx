@@ -5,12 +5,14 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import {useSetAtom} from 'jotai';
 import {type ReactElement, type ReactNode, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {Keyboard, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useAdapters} from '@/adapters/AdaptersContext';
+import {openSheetCountAtom} from '@/atoms/openSheetCount';
 import AppText from '@/components/AppText';
 
 export interface SheetControlProps {
@@ -58,6 +60,7 @@ export default function Sheet({
   children,
 }: SheetProps): ReactElement {
   const {backButton} = useAdapters();
+  const setOpenSheetCount = useSetAtom(openSheetCountAtom);
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   const insets = useSafeAreaInsets();
@@ -65,12 +68,22 @@ export default function Sheet({
 
   useEffect(() => {
     if (isVisible) {
+      // The keyboard would cover the sheet.
+      Keyboard.dismiss();
       modalRef.current?.present();
     } else if (isPresentedRef.current) {
       modalRef.current?.dismiss();
     }
     isPresentedRef.current = isVisible;
   }, [isVisible]);
+
+  useEffect(() => {
+    if (!isVisible) {
+      return undefined;
+    }
+    setOpenSheetCount(count => count + 1);
+    return () => setOpenSheetCount(count => count - 1);
+  }, [isVisible, setOpenSheetCount]);
 
   useEffect(
     () => (isVisible ? backButton.subscribe(onClose) : undefined),

@@ -1,4 +1,5 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useEffect} from 'react';
+import {AccessibilityInfo} from 'react-native';
 
 import AppText from '@/components/AppText';
 
@@ -7,11 +8,18 @@ export default function FieldError({
 }: {
   message: string | undefined;
 }): ReactElement | null {
+  // iOS has no live regions, and Android does not announce one that has just mounted.
+  useEffect(() => {
+    if (message !== undefined) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
   if (message === undefined) {
     return null;
   }
   return (
-    <AppText role="alert" aria-live="polite" variant="caption" color="danger">
+    <AppText role="alert" variant="caption" color="danger">
       {message}
     </AppText>
   );
