@@ -83,7 +83,8 @@ export default function BaseMap({
           </>
         ) : (
           <ActivityIndicator
-            aria-label={t('common.loading')}
+            accessible
+            accessibilityLabel={t('common.loading')}
             color={color.brand}
           />
         )}
