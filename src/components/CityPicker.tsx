@@ -17,6 +17,7 @@ import {type City, getCountryName, searchCities} from '@/utils/cities';
 
 import AppText from './AppText';
 import EmptyState from './EmptyState';
+import KeyboardAvoidingArea from './KeyboardAvoidingArea';
 import SearchField from './SearchField';
 import Touchable from './Touchable';
 
@@ -44,7 +45,7 @@ export default function CityPicker({
       .join(', ');
 
   return (
-    <View className="flex-1">
+    <KeyboardAvoidingArea>
       <View className="px-5 py-2">
         <SearchField
           label={t('onboarding.city.search')}
@@ -82,6 +83,6 @@ export default function CityPicker({
           />
         )}
       </ScrollView>
-    </View>
+    </KeyboardAvoidingArea>
   );
 }

@@ -280,6 +280,8 @@ describe('comments', () => {
     await pressControl('Block author');
     await pressControl('Block');
 
-    await waitFor(() => expect(screen.queryByText('Rude')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText('Rude')).not.toBeOnTheScreen(),
+    );
   });
 });

@@ -2,7 +2,7 @@ import {useAtomValue} from 'jotai';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, ScrollView, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 
 import {filtersAtom} from '@/atoms/filters';
 import AppText from '@/components/AppText';
@@ -44,10 +44,7 @@ export default function FilterBar(): ReactElement {
               'feed.filters.title',
             )}: ${summary}${categorySuffix}`}
             isSelected
-            onPress={() => {
-              Keyboard.dismiss();
-              setIsSheetVisible(true);
-            }}
+            onPress={() => setIsSheetVisible(true)}
           />
           {/* A count in the label would widen the chip and shift the one just tapped. */}
           {hasCategories && (

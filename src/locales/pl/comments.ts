@@ -2,14 +2,14 @@ import type en from '../en/comments';
 import type {PolishTranslation} from '../types';
 
 export default {
-  title: 'Porady i nowości',
-  add: 'Dodaj poradę, stawkę lub nowość',
+  title: 'Porady i aktualności',
+  add: 'Dodaj poradę lub stawkę',
   empty: 'Nie ma jeszcze komentarzy. Wiesz coś o tej pracy?',
   showMore: 'Pokaż wcześniejsze komentarze',
   kind: {
     tip: 'Porada',
     salary: 'Stawka',
-    update: 'Nowość',
+    update: 'Aktualizacja',
   },
   period: {
     hour: 'Za godzinę',

@@ -4,8 +4,7 @@ import type {PolishTranslation} from '../types';
 export default {
   nearYou: 'W pobliżu',
   changeOrigin: '{{name}}, zmień lokalizację',
-  empty:
-    'Nikt jeszcze nie wypatrzył pracy w pobliżu – zrób to jako pierwsza osoba.',
+  empty: 'W pobliżu nie ma jeszcze ofert – dodaj pierwszą.',
   filteredEmpty: 'Żadna oferta w pobliżu nie pasuje do tych filtrów.',
   snapSign: 'Sfotografuj ogłoszenie',
   widen: 'Szukaj w promieniu {{radius}}',

@@ -12,7 +12,7 @@ export default {
   saved: 'Dodano do zapisanych ofert',
   saveLimit: 'Limit zapisanych ofert to {{limit}}. Najpierw usuń jedną z nich.',
   browse: 'Przeglądaj oferty',
-  neverPay: 'Nigdy nie płać za dostanie pracy.',
+  neverPay: 'Nigdy nie płać za przyjęcie do pracy.',
   noApp: 'Żadna aplikacja w telefonie nie może tego otworzyć.',
   removed: {
     title: 'To ogłoszenie jest już niedostępne',
@@ -51,7 +51,7 @@ export default {
   vote: {
     question: 'Czy to nadal aktualne?',
     closed: 'Głosowanie zakończone',
-    lastConfirmed: 'Ostatnio potwierdzono {{age}}',
+    lastConfirmed: 'Potwierdzono {{age}}',
     open: 'Aktualne',
     filled: 'Obsadzone',
     mine: 'Twój głos: {{vote}}',
@@ -59,7 +59,7 @@ export default {
   },
   queued: {
     sending: 'Wysyłanie…',
-    offline: 'Wyślemy po powrocie internetu',
+    offline: 'Wyślemy, gdy wróci internet',
     refused: 'Nie wysłano. {{reason}}',
   },
   contact: {

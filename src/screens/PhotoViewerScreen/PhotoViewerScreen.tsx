@@ -56,7 +56,8 @@ export default function PhotoViewerScreen({
             </AppText>
           ) : (
             <ActivityIndicator
-              aria-label={t('common.loading')}
+              accessible
+              accessibilityLabel={t('common.loading')}
               color={color.white}
             />
           )}

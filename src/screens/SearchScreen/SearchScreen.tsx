@@ -8,6 +8,7 @@ import {listNoticesQueryQMax} from '@/api/generated/validators';
 import BrandHeader from '@/components/BrandHeader';
 import FilterBar from '@/components/filters/FilterBar';
 import IconButton from '@/components/IconButton';
+import KeyboardAvoidingArea from '@/components/KeyboardAvoidingArea';
 import ScreenLayout from '@/components/ScreenLayout';
 import SearchField from '@/components/SearchField';
 import type {ScreenProps} from '@/navigation/types';
@@ -50,11 +51,13 @@ export default function SearchScreen({
         </View>
       </BrandHeader>
       <FilterBar />
-      {searchText === '' ? (
-        <RecentSection onSelect={setText} />
-      ) : (
-        <ResultsSection searchText={searchText} />
-      )}
+      <KeyboardAvoidingArea>
+        {searchText === '' ? (
+          <RecentSection onSelect={setText} />
+        ) : (
+          <ResultsSection searchText={searchText} />
+        )}
+      </KeyboardAvoidingArea>
     </ScreenLayout>
   );
 }
