@@ -7,6 +7,12 @@ import sharp from 'sharp';
 
 export {recognizeText} from './recognitionWorker.js';
 
+// The package's own type for this does not resolve under NodeNext.
+interface Prediction {
+  className: string;
+  probability: number;
+}
+
 const INPUT_SIZE = 224;
 const SEXUAL_CLASSES = ['Porn', 'Hentai'];
 
@@ -25,7 +31,7 @@ export async function classifyPhoto(jpeg: Uint8Array): Promise<number> {
     .toBuffer();
   const tensor = tf.tensor3d(pixels, [INPUT_SIZE, INPUT_SIZE, 3], 'int32');
   try {
-    const predictions = await model.classify(tensor);
+    const predictions: Prediction[] = await model.classify(tensor);
     return predictions
       .filter(({className}) => SEXUAL_CLASSES.includes(className))
       .reduce((total, {probability}) => total + probability, 0);

@@ -16,6 +16,8 @@ import {getConfidence, type Reading} from './reading.js';
 const MAX_LINE_COUNT = 40;
 /** Upside-down text is rarely read with this confidence. */
 const CONFIDENT_LINE_PROBABILITY = 0.9;
+/** In characters: about one word. */
+const MIN_PAGE_LEGIBILITY = 7;
 
 export interface DetectedLine {
   box: OrientedBox;
@@ -25,6 +27,15 @@ export interface DetectedLine {
 interface LineDirections {
   forward: DetectedLine;
   best: DetectedLine;
+}
+
+interface Page {
+  photo: DecodedPhoto;
+  lines: DetectedLine[];
+  quarterTurns: number;
+  /** The further quarter turns that would make the text upright. */
+  remainingTurns: number;
+  legibility: number;
 }
 
 /** Counts the characters that were read with near certainty. */
@@ -97,22 +108,40 @@ function findPageTurns(lines: DetectedLine[]): number {
   return weights.indexOf(Math.max(...weights));
 }
 
-/** A sideways or upside-down photo is turned upright and read again. */
-export async function readUprightLines(
+async function readPage(
   paddle: PaddleModels,
   jpeg: Uint8Array,
-): Promise<{photo: DecodedPhoto; lines: DetectedLine[]}> {
-  let photo = await decodePhoto(jpeg, 0);
-  let lines = await readAllBoxes(paddle, photo);
-  const pageTurns = findPageTurns(lines.map(({best}) => best));
-  if (pageTurns !== 0) {
-    photo = await decodePhoto(jpeg, pageTurns);
-    lines = await readAllBoxes(paddle, photo);
-  }
+  quarterTurns: number,
+): Promise<Page> {
+  const photo = await decodePhoto(jpeg, quarterTurns % 4);
+  const lines = await readAllBoxes(paddle, photo);
+  const bestLines = lines.map(({best}) => best);
   return {
     photo,
     lines: lines.map(({forward, best}) =>
       isVertical(forward.box) ? best : forward,
     ),
+    quarterTurns,
+    remainingTurns: findPageTurns(bestLines),
+    legibility: bestLines.reduce(
+      (sum, line) => sum + measureLegibility(line),
+      0,
+    ),
   };
+}
+
+/** A sideways or upside-down photo is turned upright and read again. */
+export async function readUprightLines(
+  paddle: PaddleModels,
+  jpeg: Uint8Array,
+): Promise<{photo: DecodedPhoto; lines: DetectedLine[]}> {
+  let page = await readPage(paddle, jpeg, 0);
+  if (page.legibility < MIN_PAGE_LEGIBILITY) {
+    // The detector can miss large sideways letters altogether.
+    const turnedPage = await readPage(paddle, jpeg, 1);
+    page = turnedPage.legibility > page.legibility ? turnedPage : page;
+  }
+  return page.remainingTurns === 0
+    ? page
+    : readPage(paddle, jpeg, page.quarterTurns + page.remainingTurns);
 }
