@@ -42,7 +42,7 @@ export default function PushToggle({
         {label}
       </AppText>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={isOn}
         onValueChange={changeValue}
         trackColor={{false: color.disabled, true: color.brand}}

@@ -63,7 +63,8 @@ export default function ProofPhotoField({
       {field.value !== '' && (
         <Image
           accessible
-          alt={t('claims.form.photoPreview')}
+          aria-label={t('claims.form.photoPreview')}
+          resizeMode="contain"
           source={{uri: field.value}}
           className="h-40 w-full rounded-input bg-surface"
         />
