@@ -80,8 +80,11 @@ export function countRollupCells(
      FROM (
        SELECT x, y, age_bracket, category, listing_count, lng_sum, lat_sum FROM map_cells WHERE level = $9
        UNION ALL
-       SELECT ${CELL_X}, ${CELL_Y}, age_bracket, category, -1, -location[0], -location[1] FROM listings
-       WHERE created_at < $2
+       SELECT ${CELL_X}, ${CELL_Y}, age_bracket, category, -1, -location[0], -location[1]
+       FROM unnest($10::smallint[]) bracket, LATERAL (
+         SELECT age_bracket, category, location FROM listings WHERE age_bracket = bracket AND created_at < $2
+         OFFSET 0 -- The planner expects many rows here, and would start parallel workers.
+       ) outdated
        UNION ALL
        SELECT ${CELL_X}, ${CELL_Y}, age_bracket, category, -1, -location[0], -location[1] FROM listings
        WHERE created_at >= $2 AND poster_id = ANY(${BLOCKED_IDS})
