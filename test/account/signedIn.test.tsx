@@ -12,7 +12,7 @@ import {outboxAtom} from '@/offline/outboxAtoms';
 import {enqueueVoteAtom} from '@/offline/queue/actionAtoms';
 import type {PublishAction} from '@/offline/types';
 
-import {BUDAPEST, buildNotice, buildProfile} from '../support/fixtures';
+import {BUDAPEST, buildNotice} from '../support/fixtures';
 import {createTestApp, renderApp, type TestApp} from '../support/renderApp';
 import {notice, openProfile, profile, renderSignedInApp} from './signedInApp';
 import {
