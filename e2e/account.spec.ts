@@ -92,7 +92,7 @@ test('check 12: with the language set to Polish, every label of the signed-in Se
       ...['Jednostka odległości', 'Kilometry', 'Mile'],
       ...['Zasięg powiadomień', '1 km', '3 km', '5 km', '10 km', '25 km'],
       'Ustawienia powiadomień',
-      'Zablokowani użytkownicy',
+      'Zablokowane osoby',
       'Ustaw hasło',
       'O aplikacji',
       'Wyloguj się',

@@ -13,11 +13,11 @@ afterAll(() => {
 });
 
 test.each([
-  [1, '1 nowe ogłoszenie'],
-  [2, '2 nowe ogłoszenia'],
-  [5, '5 nowych ogłoszeń'],
-  [12, '12 nowych ogłoszeń'],
-  [22, '22 nowe ogłoszenia'],
+  [1, '1 nowa oferta'],
+  [2, '2 nowe oferty'],
+  [5, '5 nowych ofert'],
+  [12, '12 nowych ofert'],
+  [22, '22 nowe oferty'],
 ])('the polyfill gives count %d its Polish form', (count, expected) => {
   expect(Intl.PluralRules).not.toBe(nativeDescriptor.value);
   expect(createI18n('pl').t('feed.newJobs', {count})).toBe(expected);

@@ -86,7 +86,7 @@ describe('onboarding', () => {
     await pressControl('Use my location');
 
     expect(
-      await screen.findByText(/couldn’t find your position/),
+      await screen.findByText(/couldn’t find your location/),
     ).toBeVisible();
   });
 

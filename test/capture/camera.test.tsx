@@ -84,7 +84,7 @@ test("without the camera, a gallery photo is published at the photo's position",
   renderApp(app);
   await openCamera();
 
-  await pressButton('Pick from gallery');
+  await pressButton('Choose from gallery');
   await waitForValue('Title', 'Barista wanted');
   await pressButton('Publish');
 
@@ -97,7 +97,7 @@ test('a gallery photo whose position is 0, 0 asks for a pin', async () => {
   renderApp(await createCaptureApp({photoBytes}));
   await openCamera();
 
-  await pressButton('Pick from gallery');
+  await pressButton('Choose from gallery');
 
   expect(await screen.findByText(PLACE_PIN_LABEL)).toBeOnTheScreen();
 });
@@ -108,7 +108,7 @@ test('an unreadable file is explained and leaves no photo behind', async () => {
   renderApp(app);
   await openCamera();
 
-  await pressButton('Pick from gallery');
+  await pressButton('Choose from gallery');
 
   expect(await screen.findByText(/can’t open that file/)).toBeOnTheScreen();
   expect(app.adapters.device.storedPhotos.size).toBe(0);

@@ -4,6 +4,7 @@ import type {ServerMessage} from '@/api/generated/api';
 
 import {BUDAPEST, buildNotice} from '../support/fixtures';
 import {createTestApp, renderApp, type TestApp} from '../support/renderApp';
+import {TAB_ROLE} from '../support/tabRole';
 import {
   getMapRequests,
   getOverlayFeatures,
@@ -40,7 +41,7 @@ describe('searching', () => {
     const resolveAssetUrls = jest.spyOn(app.adapters.map, 'resolveAssetUrls');
 
     renderApp(app);
-    await screen.findByRole('tab', {name: 'Map'});
+    await screen.findByRole(TAB_ROLE, {name: 'Map'});
 
     expect(resolveAssetUrls).not.toHaveBeenCalled();
   });
@@ -109,7 +110,7 @@ describe('searching', () => {
 
   test('offline, the last pins stay and are marked as old', async () => {
     const app = await renderMapScreen({notices: [barista]});
-    fireEvent.press(screen.getByRole('tab', {name: 'Feed'}));
+    fireEvent.press(screen.getByRole(TAB_ROLE, {name: 'Feed'}));
     app.server.onGet('/map').networkError();
     act(() => app.adapters.setOnline(false));
 
@@ -250,6 +251,8 @@ describe('my location', () => {
 
     await pressButton('Show my location');
 
-    expect(await screen.findByText(/We couldn’t find you/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/We couldn’t find your location/),
+    ).toBeOnTheScreen();
   });
 });

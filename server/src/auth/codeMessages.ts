@@ -17,15 +17,18 @@ const WORDING: Record<Language, CodeWording> = {
     instruction: {
       signIn: 'Enter this code in Vitrina to sign in:',
       claim:
-        'Enter this code in Vitrina to confirm your business e-mail address and claim the listing:',
+        'Enter this code in Vitrina to confirm your work e-mail address and claim the sign:',
     },
     footer:
-      "The code is valid for 10 minutes. Don't share it with anyone.\nIf you didn't ask for it, you can ignore this e-mail.",
+      'The code is valid for 10 minutes. Don’t share it with anyone.\nIf you didn’t ask for it, you can ignore this e-mail.',
   },
   hu: {
-    subject: {signIn: 'Vitrina belépési kód', claim: 'Vitrina megerősítő kód'},
+    subject: {
+      signIn: 'Vitrina bejelentkezési kód',
+      claim: 'Vitrina megerősítő kód',
+    },
     instruction: {
-      signIn: 'A belépéshez írd be ezt a kódot a Vitrina alkalmazásban:',
+      signIn: 'A bejelentkezéshez írd be ezt a kódot a Vitrina alkalmazásban:',
       claim:
         'A hirdetés átvételéhez erősítsd meg a céges e-mail-címedet ezzel a kóddal a Vitrina alkalmazásban:',
     },

@@ -8,22 +8,22 @@ const PUSH_TITLES = {
   nearbyNotice: {
     en: 'New job near you',
     hu: 'Új állás a közeledben',
-    pl: 'Nowa oferta pracy w pobliżu',
+    pl: 'Nowa oferta w pobliżu',
   },
   comment: {
-    en: 'New comment on your notice',
+    en: 'New comment on your sign',
     hu: 'Új hozzászólás a hirdetésedhez',
     pl: 'Nowy komentarz do Twojego ogłoszenia',
   },
   claimApproved: {
     en: 'Your claim was approved',
     hu: 'Jóváhagytuk az átvételi kérelmedet',
-    pl: 'Twój wniosek o przejęcie został zatwierdzony',
+    pl: 'Twój wniosek został przyjęty',
   },
   claimRejected: {
-    en: 'Your claim was not approved',
-    hu: 'Nem hagytuk jóvá az átvételi kérelmedet',
-    pl: 'Twój wniosek o przejęcie został odrzucony',
+    en: 'Your claim wasn’t approved',
+    hu: 'Elutasítottuk az átvételi kérelmedet',
+    pl: 'Twój wniosek został odrzucony',
   },
 } satisfies Partial<Record<NotificationKind, Record<Language, string>>>;
 

@@ -145,7 +145,7 @@ describe('signing in by code', () => {
 describe('requesting a code', () => {
   it.each([
     ['en', 'sign-in code'],
-    ['hu', 'belépési kód'],
+    ['hu', 'bejelentkezési kód'],
     ['pl', 'kod logowania'],
   ])('mails it in %s', async (language, subject) => {
     await requestCode({language});

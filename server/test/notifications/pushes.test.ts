@@ -50,7 +50,7 @@ describe('a push', () => {
   it.each([
     ['en', 'New job near you'],
     ['hu', 'Új állás a közeledben'],
-    ['pl', 'Nowa oferta pracy w pobliżu'],
+    ['pl', 'Nowa oferta w pobliżu'],
   ])('is written in %s', async (language, title) => {
     const user = await createUserWithDevice({language});
 

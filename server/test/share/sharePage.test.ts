@@ -128,6 +128,6 @@ test.each(['deleted_at', 'suspended_at'])(
 test.each([randomUUID(), 'mistyped'])(
   'is a 404 page for an unknown id (%#)',
   async id => {
-    expect(await getPage(id, 404)).toContain('This notice is not available');
+    expect(await getPage(id, 404)).toContain('This sign isn’t available');
   },
 );

@@ -5,7 +5,7 @@ export default {
       'Sign in, snap it, and people nearby will see the job within seconds.',
   },
   shutter: 'Take photo',
-  gallery: 'Pick from gallery',
+  gallery: 'Choose from gallery',
   flashOn: 'Turn flash on',
   flashOff: 'Turn flash off',
   frameHint: 'Fit the whole sign in the frame',
@@ -16,11 +16,11 @@ export default {
     missing: 'No location yet',
     off: 'Turn on location',
     blockedDescription:
-      'Allow location in your phone’s settings and we will place the pin for you. Until then, you can place it on the map yourself.',
+      'Allow location in your phone’s settings and we’ll place the pin for you. Until then, you can place it on the map yourself.',
   },
   permission: {
     title: 'Allow the camera to snap signs',
-    description: 'Vitrina uses it only while this screen is open.',
+    description: 'Vitrina never uses it in the background.',
     action: 'Allow camera',
   },
   unavailable: {
@@ -30,6 +30,6 @@ export default {
   },
   error: {
     camera: 'The photo couldn’t be saved. Check your free space and try again.',
-    gallery: 'We can’t open that file. Pick a JPEG, PNG, WebP or HEIC photo.',
+    gallery: 'We can’t open that file. Choose a JPEG, PNG, WebP or HEIC photo.',
   },
 };

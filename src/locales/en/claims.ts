@@ -2,7 +2,7 @@ export default {
   form: {
     title: 'Claim this listing',
     description:
-      'Is this your business? Once a moderator approves, the listing shows as Verified and only you can edit it.',
+      'Is this your business? Once a moderator approves your claim, the sign shows as Verified and only you can edit it.',
     businessName: 'Business name',
     role: 'Your role',
     rolePlaceholder: 'Owner, manager…',
@@ -18,9 +18,9 @@ export default {
     takePhoto: 'Take a photo',
     pickPhoto: 'Choose from gallery',
     cameraUnavailable:
-      'The camera didn’t open. Choose a photo from your gallery.',
+      'The camera didn’t start. Choose a photo from your gallery.',
     submit: 'Send claim',
-    sent: 'Your claim is sent. We’ll tell you the decision.',
+    sent: 'Claim sent. We’ll let you know the decision.',
   },
   title: 'My claims',
   empty: {
@@ -40,7 +40,7 @@ export default {
     action: 'Mark as filled',
     title: 'Is the job filled?',
     description:
-      'The listing leaves the feed and the map, and shows as Filled. This can’t be undone.',
+      'The sign leaves the feed and the map, and shows as Filled. This can’t be undone.',
     confirm: 'Yes, it’s filled',
     done: 'The job is marked as filled.',
   },

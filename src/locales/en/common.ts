@@ -81,7 +81,7 @@ export default {
     camera: {
       title: 'The camera is turned off',
       description:
-        'Allow the camera in your phone’s settings to snap signs. You can still pick a photo from your gallery.',
+        'Allow the camera in your phone’s settings to snap signs. You can still choose a photo from your gallery.',
     },
     location: {
       title: 'Location is turned off',
@@ -91,7 +91,7 @@ export default {
     notifications: {
       title: 'Notifications are turned off',
       description:
-        'Allow notifications in your phone’s settings to get alerts. You will still find everything under the bell.',
+        'Allow notifications in your phone’s settings to get alerts. You’ll still find everything under the bell.',
     },
   },
   crash: {

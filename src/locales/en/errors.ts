@@ -27,26 +27,26 @@ export default {
     currentPasswordRequired:
       'Enter your current password, or sign in again with a code.',
     currentPasswordWrong: 'That isn’t your current password.',
-    photoEmpty: 'The photo file is empty. Take or pick another.',
+    photoEmpty: 'The photo file is empty. Take or choose another.',
     photoUnsupported:
       'That file isn’t a photo we can open. Use a JPEG, PNG, WebP or HEIC photo.',
-    photoCorrupt: 'The photo is damaged. Take or pick another.',
-    photoTooLarge: 'The photo is larger than 20 MB. Pick a smaller one.',
+    photoCorrupt: 'The photo is damaged. Take or choose another.',
+    photoTooLarge: 'The photo is larger than 20 MB. Choose a smaller one.',
     photoTooManyPixels:
-      'The photo has more than 65 megapixels. Pick a smaller one.',
+      'The photo has more than 65 megapixels. Choose a smaller one.',
     ocrUnavailable:
       'We can’t read signs right now. You can type the details yourself.',
     noticeLimitReached:
       'You have shared 20 signs today, the daily limit. You can share more tomorrow.',
     commentLimitReached:
       'You have posted 30 comments today, the daily limit. You can post more tomorrow.',
-    noticeClosed: 'This job is no longer listed as open.',
+    noticeClosed: 'This job is no longer open.',
     noticeVerified:
       'The employer has verified this sign, so only they can edit it.',
     ownContent: 'You can’t do this to something of your own.',
-    noticeAlreadyClaimed: 'An employer has already claimed this listing.',
+    noticeAlreadyClaimed: 'An employer has already claimed this sign.',
     claimAlreadyPending:
-      'You have already claimed this listing. A moderator will look at it.',
+      'You have already claimed this sign. A moderator will look at it.',
   },
   field: {
     required: 'Please fill this in.',
@@ -59,7 +59,7 @@ export default {
     invalidPhone: 'This isn’t a complete phone number.',
     offensiveText: 'Please leave out offensive words.',
     freeMailDomain:
-      'Use an address at your business’s own domain, or send a photo instead.',
+      'A free e-mail address can’t prove this. Use your business’s own, or send a photo.',
   },
   minLength_one: 'Use at least {{count}} character.',
   minLength_other: 'Use at least {{count}} characters.',

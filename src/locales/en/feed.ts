@@ -9,8 +9,8 @@ export default {
   loadMore: 'Load more jobs',
   newJobs_one: '{{count}} new job',
   newJobs_other: '{{count}} new jobs',
-  needsAttention_one: '{{count}} unsent item needs you',
-  needsAttention_other: '{{count}} unsent items need you',
+  needsAttention_one: '{{count}} unsent item needs attention',
+  needsAttention_other: '{{count}} unsent items need attention',
   offline: {
     title: 'Offline',
     refreshFailed: 'Couldn’t refresh',

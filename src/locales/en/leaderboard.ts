@@ -9,7 +9,7 @@ export default {
   empty: {
     weekly: 'No points yet this week',
     allTime: 'No points yet',
-    description: 'Share one sign and the top step is yours.',
+    description: 'Share a sign and take first place.',
   },
   guest: {
     title: 'Who spots the most jobs?',

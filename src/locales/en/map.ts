@@ -29,7 +29,7 @@ export default {
   offlineEmpty: 'You’re offline. Jobs will appear when you reconnect.',
   myLocation: 'Show my location',
   locationDenied: 'Allow location to see where you are on the map.',
-  locationFailed: 'We couldn’t find you. Check that location is turned on.',
+  locationFailed: 'We couldn’t find your location. Check that it’s turned on.',
   preview: {
     position: '{{position}} of {{total}} at this spot',
     previous: 'Previous job',

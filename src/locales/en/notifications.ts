@@ -8,7 +8,7 @@ export default {
   empty: {
     title: 'Nothing new yet',
     description:
-      'New jobs near your home area and replies to your signs show up here.',
+      'New jobs near your home area and comments on your signs show up here.',
     action: 'Check your home area',
   },
   kind: {
@@ -27,14 +27,14 @@ export default {
     granted: 'At most 5 alerts a day, while Vitrina is open.',
     requestable: 'Your phone will ask for permission when you turn one on.',
     blocked:
-      'Alerts are off in your phone’s settings. Everything still arrives in the app.',
+      'Notifications are off in your phone’s settings. You’ll still find everything in the app.',
   },
   settings: {
     title: 'Notification settings',
     radius: 'Notification radius',
     home: 'Home area',
     homeHint:
-      'The radius is measured from here. We keep it only to about 1 km and never show it to anyone.',
+      'The radius is measured from here. We round it to about 1 km and never show it to anyone.',
     homeUnset: 'Not set',
     homeUnnamed: 'Your chosen spot',
     useLocation: 'Use my current location',

@@ -31,7 +31,7 @@ export default {
     denied:
       'Vitrina isn’t allowed to use your location. You can choose a city instead.',
     noFix:
-      'We couldn’t find your position. Check that location is on, or choose a city.',
+      'We couldn’t find your location. Check that it’s turned on, or choose a city.',
   },
   city: {
     title: 'Where are you looking?',

@@ -5,7 +5,7 @@ export default {
     description: 'Drafts, and anything you do without a connection, wait here.',
   },
   group: {
-    needsInput: 'Needs you',
+    needsInput: 'Needs attention',
     pending: 'Waiting to be sent',
     drafts: 'Drafts',
   },

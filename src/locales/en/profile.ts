@@ -29,11 +29,11 @@ export default {
     title: 'My signs',
     options: 'Options for {{title}}',
     open: 'Open',
-    untitled: 'Sign without a title',
+    untitled: 'Untitled sign',
     unsent: {
       draft: 'Draft',
       queued: 'Waiting to be sent',
-      stopped: 'Needs your attention',
+      stopped: 'Needs attention',
     },
     empty: 'No signs yet',
     emptyDescription: 'Spot a job sign in a window and snap it for 10 XP.',
@@ -41,7 +41,7 @@ export default {
   rejectionReason: {
     inappropriatePhoto: 'The photo seems to show inappropriate content.',
     offensivePhotoText: 'The text in the photo contains offensive words.',
-    offensiveText: 'The title or description contains offensive words.',
+    offensiveText: 'The title or the typed text contains offensive words.',
     moderatorDecision: 'A moderator decided that it doesn’t belong on Vitrina.',
     reportUpheld: 'It was reported, and a moderator removed it.',
   },

@@ -16,7 +16,7 @@ export default {
     },
     readWithoutContacts: {
       title: 'We read the sign',
-      description: 'We found no contact. Add one if you see it.',
+      description: 'We found no contacts. Add any that you see.',
     },
     noText: {
       title: 'We found no text',
@@ -107,9 +107,9 @@ export default {
     checking:
       'This takes a few seconds. You can leave, and we’ll tell you the result.',
     awaitingModerator:
-      'A person needs to look at this one first. We’ll let you know when it’s decided.',
+      'A moderator needs to look at this one first. We’ll let you know the decision.',
     saved: {
-      title: 'Saved for later',
+      title: 'We’ll send it later',
       offline:
         'You’re offline. We’ll publish this sign as soon as you’re connected and Vitrina is open.',
       unreachable:
@@ -124,7 +124,7 @@ export default {
       title: 'Your sign is live',
       description: 'Job seekers nearby can see it now. Thank you!',
       xp: '+{{points}} XP for sharing',
-      open: 'See the listing',
+      open: 'See your sign',
     },
   },
   edit: {

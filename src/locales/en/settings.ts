@@ -53,15 +53,15 @@ export default {
     stored: {
       phone: {
         title: 'On your phone',
-        text: 'Your language, filters, chosen place, saved jobs and recent searches, and a copy of the jobs you have seen. When signed in, also your session, drafts and anything waiting to be sent.',
+        text: 'Your language, filters, chosen place, saved jobs and recent searches, and a copy of the jobs you have seen. With an account, also your sign-in, your drafts and anything waiting to be sent.',
       },
       browsing: {
         title: 'When you browse',
-        text: 'Your position or chosen city goes to our server to find nearby jobs. Without an account, it isn’t kept.',
+        text: 'Your location or chosen city goes to our server to find nearby jobs. Without an account, it isn’t kept.',
       },
       account: {
         title: 'With an account',
-        text: 'Your e-mail address, name, language, time zone, notification settings, a random id of this installation and your home area to about 1 km. Also your signs, votes, comments, XP, notifications, reports, blocks and claims. A password is kept only as a hash. For a short time we also keep the text read from your photos and, to limit sign-in attempts, a hash of your IP address.',
+        text: 'Your e-mail address, name, language, time zone, notification settings, a random code for this copy of the app, and your home area rounded to about 1 km. Also your signs, votes, comments, XP, notifications, reports, blocks and claims. Your password is kept only in scrambled form. For a short time we also keep the text read from your photos and, to limit sign-in attempts, a scrambled form of your IP address.',
       },
       public: {
         title: 'What others see',
@@ -69,7 +69,7 @@ export default {
       },
       crashes: {
         title: 'If the app crashes',
-        text: 'A technical report may go to Bugsnag, without your name, e-mail address or position.',
+        text: 'A technical report may go to Bugsnag, without your name, e-mail address or location.',
       },
       deletion: {
         title: 'When you delete your account',

@@ -3,15 +3,15 @@ import type {Translation} from '../types';
 
 export default {
   email: {
-    title: 'Lépj be vagy csatlakozz',
+    title: 'Jelentkezz be vagy regisztrálj',
     description: 'E-mailben küldünk egy hatjegyű kódot. Jelszó nem kell.',
     label: 'E-mail-cím',
     submit: 'Kérem a kódot',
-    usePassword: 'Inkább jelszóval lépek be',
+    usePassword: 'Bejelentkezés jelszóval',
   },
   code: {
     title: 'Nézd meg a leveleidet',
-    description: 'Ide küldtük a kódot: {{email}}. 10 percig érvényes.',
+    description: 'A kód 10 percig érvényes. Ide küldtük: {{email}}',
     label: 'Hatjegyű kód',
     incomplete: 'Írd be mind a hat számjegyet.',
     submit: 'Megerősítés',
@@ -22,7 +22,7 @@ export default {
   },
   password: {
     title: 'Üdv újra!',
-    description: 'Lépj be a Beállításokban megadott jelszavaddal.',
+    description: 'Jelentkezz be a Beállításokban megadott jelszavaddal.',
     label: 'Jelszó',
     show: 'Jelszó megjelenítése',
     hide: 'Jelszó elrejtése',
@@ -32,7 +32,7 @@ export default {
     title: 'Hogy szólíthatunk?',
     description:
       'Ez a név jelenik meg a hirdetéseidnél, a hozzászólásaidnál és a ranglistán.',
-    label: 'Megjelenő név',
+    label: 'Megjelenített név',
     hint: '{{min}}–{{max}} karakter. Becenév is lehet.',
     submit: 'Tovább',
   },

@@ -5,7 +5,7 @@ export default {
   guest: {
     title: 'Láttál egy álláshirdetést?',
     description:
-      'Jelentkezz be, fotózd le, és a közelben keresők másodperceken belül látják.',
+      'Jelentkezz be, fotózd le, és a közeli álláskeresők másodperceken belül látják.',
   },
   shutter: 'Fotó készítése',
   gallery: 'Választás a galériából',
@@ -19,11 +19,11 @@ export default {
     missing: 'Még nincs GPS-jel',
     off: 'Helyadatok bekapcsolása',
     blockedDescription:
-      'Ha engedélyezed a telefon beállításaiban, magunktól megjelöljük a helyet. Addig te is megjelölheted a térképen.',
+      'Ha a telefon beállításaiban engedélyezed a helymeghatározást, mi jelöljük meg a helyet. Addig te is megjelölheted a térképen.',
   },
   permission: {
     title: 'A fotózáshoz kell a kamera',
-    description: 'A Vitrina csak ezen a képernyőn használja.',
+    description: 'A Vitrina a háttérben soha nem használja.',
     action: 'Engedélyezem',
   },
   unavailable: {
@@ -35,6 +35,6 @@ export default {
     camera:
       'Nem sikerült menteni a fotót. Nézd meg, van-e szabad hely, és próbáld újra.',
     gallery:
-      'Ezt a fájlt nem tudjuk megnyitni. Válassz JPEG, PNG, WebP vagy HEIC képet.',
+      'Ezt a fájlt nem tudjuk megnyitni. Válassz JPEG, PNG, WebP vagy HEIC formátumú fotót.',
   },
 } satisfies Translation<typeof en>;

@@ -6,7 +6,7 @@ export default {
     title: 'Hirdetés átvétele',
     description:
       'A te üzleted? Moderátori jóváhagyás után a hirdetés Hitelesített jelzést kap, és csak te szerkesztheted.',
-    businessName: 'Az üzlet neve',
+    businessName: 'Cég vagy üzlet neve',
     role: 'A beosztásod',
     rolePlaceholder: 'Tulajdonos, üzletvezető…',
     proof: 'Hogyan igazolod?',
@@ -16,20 +16,20 @@ export default {
       'Kódot küldünk rá. Ha Gmailt vagy más ingyenes címet használsz, küldj inkább fotót.',
     photoHint:
       'Egy fotó rólad az üzletben. Csak a moderátorok látják, és a döntés után töröljük.',
-    photoRequired: 'Adj hozzá egy fotót magadról az üzletben.',
-    photoPreview: 'Az igazoló fotód',
+    photoRequired: 'Csatolj egy fotót, amelyen az üzletben vagy.',
+    photoPreview: 'Az igazoláshoz csatolt fotó',
     takePhoto: 'Fotó készítése',
     pickPhoto: 'Választás a galériából',
     cameraUnavailable: 'A kamera nem indult el. Válassz fotót a galériából.',
-    submit: 'Igénylés küldése',
-    sent: 'Elküldtük az igénylést. A döntésről értesítünk.',
+    submit: 'Kérelem küldése',
+    sent: 'Megkaptuk a kérelmedet. A döntésről értesítünk.',
   },
-  title: 'Igényléseim',
+  title: 'Átvételi kérelmeim',
   empty: {
-    title: 'Még nincs igénylésed',
+    title: 'Még nincs kérelmed',
     description:
-      'A tiéd valamelyik hirdetés? Nyisd meg, és a menüjében kérd az átvételét, hogy hitelesítsük.',
-    action: 'Megkeresem a hirdetésem',
+      'A tiéd valamelyik hirdetés? Nyisd meg, és a hitelesítéshez válaszd a menüjéből a „Hirdetés átvétele” pontot.',
+    action: 'Hirdetés keresése',
   },
   state: {
     Pending: 'Elbírálás alatt',
@@ -38,13 +38,13 @@ export default {
   },
   explanation: {
     Pending: 'Egy moderátor ellenőrzi az igazolást.',
-    Rejected: 'A moderátor nem tudta elfogadni az igénylést.',
+    Rejected: 'A moderátor nem tudta elfogadni a kérelmet.',
   },
   noticeRemoved: 'Ez a hirdetés már nem érhető el',
-  editContacts: 'Adatok módosítása',
+  editContacts: 'Elérhetőség módosítása',
   markFilled: {
     action: 'Betöltöttnek jelölöm',
-    title: 'Betöltötték az állást?',
+    title: 'Betöltöttétek az állást?',
     description:
       'A hirdetés lekerül a listáról és a térképről, és Betöltve jelzést kap. Ezt nem lehet visszavonni.',
     confirm: 'Igen, betöltöttük',

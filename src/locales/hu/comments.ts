@@ -3,7 +3,7 @@ import type {Translation} from '../types';
 
 export default {
   title: 'Tippek és hírek',
-  add: 'Írj tippet, bért vagy friss hírt',
+  add: 'Írj tippet, béradatot, hírt',
   empty: 'Még nincs hozzászólás. Tudsz valamit erről az állásról?',
   showMore: 'Korábbi hozzászólások',
   kind: {
@@ -12,15 +12,15 @@ export default {
     update: 'Friss hír',
   },
   period: {
-    hour: 'Óránként',
-    month: 'Havonta',
+    hour: 'Órabér',
+    month: 'Havi bér',
   },
   salary: {
     hour: '{{amount}} / óra',
     month: '{{amount}} / hó',
   },
   menu: {
-    label: '{{name}} hozzászólásának műveletei',
+    label: 'Lehetőségek: {{name}} hozzászólása',
     reportComment: 'Hozzászólás jelentése',
     reportAuthor: 'Szerző jelentése',
     blockAuthor: 'Szerző letiltása',
@@ -31,7 +31,7 @@ export default {
     kind: 'Mit osztasz meg?',
     amount: 'Összeg',
     amountInvalid: 'Így írd az összeget: 2400 vagy 28,50.',
-    period: 'Időszak',
+    period: 'A bér típusa',
     currency: 'Pénznem',
     text: 'Hozzászólás',
     placeholder: {

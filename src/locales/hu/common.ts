@@ -26,7 +26,7 @@ export default {
     Profile: 'Profil',
   },
   category: {
-    retail: 'Bolt',
+    retail: 'Kereskedelem',
     hospitality: 'Vendéglátás',
     kitchen: 'Konyha',
     cleaning: 'Takarítás',
@@ -47,7 +47,7 @@ export default {
   status: {
     verified: 'Hitelesített',
     confirmedToday: 'Ma megerősítve',
-    open: 'Még aktuális',
+    open: 'Aktuálisnak tűnik',
     uncertain: 'Bizonytalan',
     Pending: 'Fotó ellenőrzése…',
     awaitingModerator: 'Moderátorra vár',
@@ -57,8 +57,7 @@ export default {
     Filled: 'Betöltve',
     Expired: 'Lejárt',
   },
-  voteCounts:
-    'Szavazatok: {{open}} szerint aktuális, {{filled}} szerint betöltve',
+  voteCounts: 'Szavazatok: {{open}} aktuális, {{filled}} betöltve',
   distance: {
     km: '{{value, number(minimumFractionDigits: 1; maximumFractionDigits: 1)}} km',
     mi: '{{value, number(minimumFractionDigits: 1; maximumFractionDigits: 1)}} mf',
@@ -85,7 +84,7 @@ export default {
     camera: {
       title: 'A kamera nincs engedélyezve',
       description:
-        'A fotózáshoz engedélyezd a kamerát a telefon beállításaiban. A galériából így is választhatsz képet.',
+        'A fotózáshoz engedélyezd a kamerát a telefon beállításaiban. A galériából így is választhatsz fotót.',
     },
     location: {
       title: 'A helymeghatározás nincs engedélyezve',
@@ -95,12 +94,12 @@ export default {
     notifications: {
       title: 'Az értesítések ki vannak kapcsolva',
       description:
-        'Engedélyezd őket a telefon beállításaiban, ha kérsz jelzést. A csengő ikonnál így is mindent megtalálsz.',
+        'Ha felugró értesítést is kérsz, engedélyezd a telefon beállításaiban. A csengő ikonnál így is mindent megtalálsz.',
     },
   },
   crash: {
     title: 'Valami hiba történt',
-    description: 'A piszkozataid és a küldésre váró tételek megmaradtak.',
+    description: 'A piszkozataid és a küldésre váró elemek megmaradtak.',
     action: 'Vissza az állásokhoz',
   },
 } satisfies Translation<typeof en>;

@@ -6,10 +6,10 @@ export default {
     network:
       'Nem érjük el a Vitrinát. Ellenőrizd a kapcsolatot, és próbáld újra.',
     validationFailed: 'Néhány adatot javítani kell.',
-    malformedRequest: 'Ez nem ment át rendesen. Próbáld újra.',
-    requestTooLarge: 'Ez túl nagy az elküldéshez.',
+    malformedRequest: 'Az adatok hibásan érkeztek meg. Próbáld újra.',
+    requestTooLarge: 'Ez túl nagy, nem tudjuk elküldeni.',
     notFound: 'Ez már nem érhető el.',
-    forbidden: 'Ezt a fiókoddal nem teheted meg.',
+    forbidden: 'Ehhez nincs jogosultságod.',
     rateLimited: 'Túl sok próbálkozás. Várj egy kicsit, és próbáld újra.',
     idempotencyKeyReused: 'Ezt már elküldted.',
     internalError: 'Hiba történt nálunk. Próbáld újra.',
@@ -32,38 +32,38 @@ export default {
     currentPasswordRequired:
       'Add meg a jelenlegi jelszavadat, vagy jelentkezz be újra kóddal.',
     currentPasswordWrong: 'Ez nem a jelenlegi jelszavad.',
-    photoEmpty: 'A képfájl üres. Készíts vagy válassz másikat.',
+    photoEmpty: 'A fotó fájlja üres. Készíts vagy válassz másikat.',
     photoUnsupported:
-      'Ezt a fájlt nem tudjuk képként megnyitni. JPEG, PNG, WebP vagy HEIC képet használj.',
-    photoCorrupt: 'A kép sérült. Készíts vagy válassz másikat.',
-    photoTooLarge: 'A kép nagyobb 20 MB-nál. Válassz kisebbet.',
-    photoTooManyPixels: 'A kép több mint 65 megapixeles. Válassz kisebbet.',
+      'Ezt a fájlt nem tudjuk megnyitni. Válassz JPEG, PNG, WebP vagy HEIC formátumú fotót.',
+    photoCorrupt: 'A fotó sérült. Készíts vagy válassz másikat.',
+    photoTooLarge: 'A fotó nagyobb 20 MB-nál. Válassz kisebbet.',
+    photoTooManyPixels: 'A fotó több mint 65 megapixeles. Válassz kisebbet.',
     ocrUnavailable:
       'Most nem tudjuk beolvasni a hirdetést. Az adatokat te is beírhatod.',
     noticeLimitReached:
       'Ma már 20 hirdetést osztottál meg, ennyi a napi keret. Holnap folytathatod.',
     commentLimitReached:
       'Ma már 30 hozzászólást írtál, ennyi a napi keret. Holnap folytathatod.',
-    noticeClosed: 'Ez az állás már nem aktív.',
+    noticeClosed: 'Ez az állás már nem aktuális.',
     noticeVerified:
       'A munkáltató hitelesítette ezt a hirdetést, ezért csak ő szerkesztheti.',
     ownContent: 'Ezt a saját tartalmaddal nem teheted meg.',
     noticeAlreadyClaimed: 'Ezt a hirdetést már átvette egy munkáltató.',
     claimAlreadyPending:
-      'Ezt a hirdetést már igényelted. Egy moderátor hamarosan megnézi.',
+      'Már kérted a hirdetés átvételét. A kérelmed moderátorra vár.',
   },
   field: {
-    required: 'Ezt töltsd ki.',
-    invalid: 'Ez nem tűnik helyesnek.',
+    required: 'Töltsd ki ezt a mezőt.',
+    invalid: 'Ellenőrizd, jól írtad-e be.',
     tooShort: 'Ez túl rövid.',
     tooLong: 'Ez túl hosszú.',
     tooMany: 'Ebből túl sok van.',
     outOfRange: 'Ez a szám túl kicsi vagy túl nagy.',
     invalidEmail: 'Teljes címet adj meg, például: nev@example.com.',
-    invalidPhone: 'Ez nem teljes telefonszám.',
+    invalidPhone: 'Ez a telefonszám hiányos vagy hibás.',
     offensiveText: 'Kérjük, hagyd ki a sértő szavakat.',
     freeMailDomain:
-      'A vállalkozás saját domainjéhez tartozó címet adj meg, vagy küldj inkább fotót.',
+      'Ingyenes címmel ez nem igazolható. Add meg a cég saját címét, vagy küldj fotót.',
   },
   minLength_one: 'Legalább {{count}} karakter kell.',
   minLength_other: 'Legalább {{count}} karakter kell.',

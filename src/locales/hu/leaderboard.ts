@@ -6,7 +6,8 @@ export default {
   you: 'Te',
   blockedUser: 'Letiltott felhasználó',
   entry: '{{position}}. hely: {{name}}, {{xp}}',
-  unranked: 'Fotózz le vagy erősíts meg egy hirdetést, és felkerülsz.',
+  unranked:
+    'Fotózz le vagy erősíts meg egy hirdetést, és felkerülsz a listára.',
   report: 'Felhasználó jelentése',
   block: 'Felhasználó letiltása',
   empty: {

@@ -30,7 +30,7 @@ export default {
         'Az automatikus ellenőrzés nem tudott dönteni. Szólunk, ha megvan az eredmény; addig csak te látod a hirdetést.',
     },
     Hidden: {
-      title: 'Bejelentések miatt elrejtve',
+      title: 'Jelentések miatt elrejtve',
       description:
         'Többen jelentették ezt a hirdetést. A moderátor döntéséig csak te látod.',
     },
@@ -40,7 +40,7 @@ export default {
     },
     Filled: {
       title: 'Ezt az állást betöltötték',
-      description: 'Már nem szerepel a listában és a térképen.',
+      description: 'Lekerült a listáról és a térképről.',
     },
     Expired: {
       title: 'Ez a hirdetés lejárt',
@@ -51,7 +51,7 @@ export default {
   vote: {
     question: 'Aktuális még?',
     closed: 'A szavazás lezárult',
-    lastConfirmed: 'Utolsó megerősítés: {{age}}',
+    lastConfirmed: 'Megerősítve: {{age}}',
     open: 'Aktuális',
     filled: 'Betöltve',
     mine: 'A szavazatod: {{vote}}',
@@ -60,7 +60,7 @@ export default {
   queued: {
     sending: 'Küldés…',
     offline: 'Elküldjük, amint újra lesz internet',
-    refused: 'Nincs elküldve. {{reason}}',
+    refused: 'Nem ment el. {{reason}}',
   },
   contact: {
     title: 'Elérhetőség',
@@ -73,14 +73,14 @@ export default {
   },
   location: {
     title: 'Itt van a hirdetés',
-    openInMaps: 'Megnyitás a Térképben',
-    poster: 'Megosztotta: {{name}} · {{rank}}',
+    openInMaps: 'Megnyitás térképappban',
+    poster: 'Feltöltötte: {{name}} · {{rank}}',
   },
   menu: {
     share: 'Link megosztása',
-    markFilled: 'Megjelölés betöltöttként',
-    claim: 'Hirdetés igénylése',
+    markFilled: 'Betöltöttnek jelölöm',
+    claim: 'Hirdetés átvétele',
     report: 'Jelentés',
-    block: 'Megosztó letiltása',
+    block: 'Feltöltő letiltása',
   },
 } satisfies Translation<typeof en>;

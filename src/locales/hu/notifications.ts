@@ -6,12 +6,12 @@ export default {
   bellUnread: 'Értesítések, {{count}} olvasatlan',
   unread: 'Olvasatlan',
   unreadCount: '{{count}} olvasatlan',
-  markAllRead: 'Mind olvasott',
+  markAllRead: 'Olvasottnak jelölöm',
   channelName: 'Állások és válaszok',
   empty: {
     title: 'Még nincs újdonság',
     description:
-      'Itt látod majd a környéked új állásait és a hirdetéseidre érkező válaszokat.',
+      'Itt látod majd a környéked új állásait és a hirdetéseidre érkező hozzászólásokat.',
     action: 'Környék beállítása',
   },
   kind: {
@@ -21,16 +21,17 @@ export default {
     noticeRejected: 'A hirdetésed nem jelent meg',
     noticeFlagged: 'A hirdetésedet moderátor ellenőrzi',
     noticeHidden: 'A hirdetésedet a vizsgálat idejére elrejtettük',
-    claimApproved: 'Jóváhagytuk az igénylésedet',
-    claimRejected: 'Elutasítottuk az igénylésedet',
+    claimApproved: 'Jóváhagytuk az átvételi kérelmedet',
+    claimRejected: 'Elutasítottuk az átvételi kérelmedet',
   },
   push: {
-    pushNearby: 'Jelzés a közeli állásokról',
-    pushReplies: 'Jelzés a válaszokról',
-    granted: 'Naponta legfeljebb 5 jelzés, amíg a Vitrina nyitva van.',
+    pushNearby: 'Értesíts a közeli állásokról',
+    pushReplies: 'Értesíts a válaszokról',
+    granted:
+      'Naponta legfeljebb 5 felugró értesítés, amíg a Vitrina nyitva van.',
     requestable: 'Bekapcsoláskor a telefonod engedélyt kér.',
     blocked:
-      'A jelzések ki vannak kapcsolva a telefon beállításaiban. Az appban így is mindent megkapsz.',
+      'Az értesítések ki vannak kapcsolva a telefon beállításaiban. Az appban így is mindent megtalálsz.',
   },
   settings: {
     title: 'Értesítési beállítások',
@@ -40,10 +41,10 @@ export default {
       'Innen mérjük a körzetet. Csak kb. 1 km-es pontossággal tároljuk, és senkinek nem mutatjuk meg.',
     homeUnset: 'Nincs megadva',
     homeUnnamed: 'A választott hely',
-    useLocation: 'A mostani helyzetem',
+    useLocation: 'Jelenlegi helyzetem',
     chooseCity: 'Város választása',
     homeSaved: 'Elmentettük a környékedet.',
     noPosition:
-      'Nem találjuk, hol vagy. Próbáld újra a szabadban, vagy válassz várost.',
+      'Nem találjuk a helyzetedet. Próbáld újra a szabadban, vagy válassz várost.',
   },
 } satisfies Translation<typeof en>;

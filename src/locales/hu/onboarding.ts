@@ -16,7 +16,7 @@ export default {
     share: {
       title: 'Láttál egy hirdetést? Fotózd le',
       description:
-        'A szöveget és a telefonszámot mi kiolvassuk, a közelben lévők pedig másodperceken belül látják.',
+        'A szöveget és a telefonszámot mi beolvassuk, a közeli álláskeresők pedig másodperceken belül látják.',
     },
     confirm: {
       title: 'Tudd meg, mi aktuális még',
@@ -27,8 +27,8 @@ export default {
   location: {
     title: 'Találd meg a legközelebbi állásokat',
     description:
-      'A Vitrina a közeli hirdetések kereséséhez használja a helyzetedet, és csak amíg nyitva van. Mások nem látják, hol vagy.',
-    use: 'Saját helyzetem használata',
+      'A Vitrina a helyzeted alapján keres közeli hirdetéseket, de csak amíg nyitva van. Mások nem látják, hol vagy.',
+    use: 'Jelenlegi helyzetem',
     follows: 'Mindig ott keres, ahol éppen vagy',
     chooseCity: 'Inkább várost választok',
     denied:
@@ -43,6 +43,6 @@ export default {
     search: 'Város keresése',
     emptyTitle: 'Nincs ilyen nevű város',
     emptyDescription:
-      'Ellenőrizd a nevet, vagy próbálj egy közeli nagyobb települést.',
+      'Ellenőrizd a nevet, vagy keress egy közeli nagyobb települést.',
   },
 } satisfies Translation<typeof en>;

@@ -2,13 +2,13 @@ import type en from '../en/outbox';
 import type {Translation} from '../types';
 
 export default {
-  title: 'Kimenők',
+  title: 'Küldendők',
   empty: {
     title: 'Mindent elküldtünk',
     description: 'Itt várnak a piszkozatok, és amit internet nélkül küldenél.',
   },
   group: {
-    needsInput: 'Rád vár',
+    needsInput: 'Teendőd van vele',
     pending: 'Küldésre vár',
     drafts: 'Piszkozatok',
   },
@@ -18,7 +18,7 @@ export default {
     waiting: 'Várakozik',
     unconfirmed: 'Újra megpróbáljuk',
     failed: 'Nem ment el',
-    duplicate: 'Ugyanaz a hirdetés?',
+    duplicate: 'Már fent van?',
   },
   draftStatus: {
     pending: 'Beolvasásra vár',
@@ -29,10 +29,10 @@ export default {
   newSign: 'Új hirdetés',
   untitled: 'Cím nélküli hirdetés',
   vote: {
-    open: 'Szavazatod: még aktuális',
-    filled: 'Szavazatod: betöltve',
+    open: 'A szavazatod: aktuális',
+    filled: 'A szavazatod: betöltve',
   },
-  comment: 'Hozzászólásod: {{text}}',
+  comment: 'A hozzászólásod: {{text}}',
   continue: 'Folytatom',
   compare: 'Összevetem',
   discard: {
@@ -43,8 +43,8 @@ export default {
       'Nem próbáljuk újra elküldeni. Lehet, hogy egy korábbi próbálkozás már célba ért.',
   },
   toast: {
-    failed: '{{reason}} Amit küldtél volna, a Kimenők között találod.',
+    failed: '{{reason}} Amit küldtél volna, a Küldendők között találod.',
     duplicate:
-      'Lehet, hogy ez a hirdetés már fent van. A Kimenők között összevetheted őket.',
+      'Lehet, hogy ez a hirdetés már fent van. A Küldendők között összevetheted őket.',
   },
 } satisfies Translation<typeof en>;

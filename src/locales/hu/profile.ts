@@ -12,7 +12,7 @@ export default {
   xp: '{{points, number}} XP',
   xpNumber: '{{points, number}}',
   xpUnit: 'XP',
-  toNextRank: 'Még {{points, number}} XP: {{rank}}',
+  toNextRank: '{{points, number}} XP a {{rank}} rangig',
   topRank: 'Tiéd a legmagasabb rang',
   streak: {
     current: '{{count}} napos sorozat',
@@ -45,14 +45,14 @@ export default {
   rejectionReason: {
     inappropriatePhoto: 'Úgy tűnik, a fotón nem megengedett tartalom látható.',
     offensivePhotoText: 'A fotón látható szöveg sértő szavakat tartalmaz.',
-    offensiveText: 'A cím vagy a leírás sértő szavakat tartalmaz.',
+    offensiveText: 'A cím vagy a beírt szöveg sértő szavakat tartalmaz.',
     moderatorDecision: 'Egy moderátor úgy döntött, hogy nem a Vitrinára való.',
     reportUpheld: 'Jelentették, és egy moderátor eltávolította.',
   },
   deleteSign: {
     title: 'Törlöd a hirdetést?',
     description:
-      'Vele együtt törlődik a fotó, a szavazatok, a hozzászólások és a megosztásért kapott XP is.',
+      'A fotót, a szavazatokat és a hozzászólásokat is töröljük, a megosztásért kapott XP-t pedig levonjuk.',
     done: 'A hirdetést töröltük.',
   },
 } satisfies Translation<typeof en>;

@@ -10,7 +10,7 @@ export default {
   question: 'Mi a gond?',
   reason: {
     spam: 'Spam vagy reklám',
-    scam: 'Átverés, vagy pénzt kér',
+    scam: 'Átverés vagy pénzkérés',
     offensive: 'Sértő vagy kirekesztő',
     wrong: 'Hibás vagy félrevezető',
     other: 'Valami más',
@@ -21,7 +21,7 @@ export default {
   submit: 'Jelentés küldése',
   sent: 'Köszönjük! Egy moderátor meg fogja nézni.',
   block: {
-    title: 'Letiltod őt: {{name}}?',
+    title: '{{name}} letiltása',
     description:
       'Nem fogod látni a hirdetéseit, a hozzászólásait és a nevét. Erről nem kap értesítést, és a Beállításokban feloldhatod a tiltást.',
     confirm: 'Letiltás',

@@ -63,15 +63,15 @@ export default {
     pinMissing: 'Hol van a hirdetés? Jelöld meg',
     pinRequired: 'Jelöld meg a térképen, hol láttad.',
     pinUncertain: 'A helyzeted pontatlan volt. Ellenőrizd a jelölőt.',
-    businessName: 'Üzlet neve',
+    businessName: 'Cég vagy üzlet neve',
     body: 'A hirdetés szövege',
   },
   leave: {
     title: 'Megtartod piszkozatként?',
     description:
-      'A piszkozatok ezen a telefonon maradnak, a profilodban, a Kimenők között.',
+      'A piszkozatok ezen a telefonon maradnak, a profilodban, a Küldendők között.',
     keep: 'Megtartom',
-    saved: 'A piszkozat a Kimenők közé került',
+    saved: 'A piszkozat a Küldendők közé került',
   },
   resume: {
     title: 'Befejezed a hirdetést?',
@@ -82,7 +82,7 @@ export default {
   contactCheck: {
     title: 'Jók az elérhetőségek?',
     description:
-      'Szerkesztés közben beolvastuk a fotót. Egy rossz számjegy, és egy idegent hívnak fel.',
+      'Szerkesztés közben beolvastuk a fotót. Elég egy rossz számjegy, és a jelentkezők egy idegent hívnak fel.',
     confirm: 'Igen, közzéteszem',
     edit: 'Javítom',
   },
@@ -121,11 +121,11 @@ export default {
     refused: {
       title: 'Még nincs közzétéve',
       fix: 'Kijavítom',
-      kept: 'A profilodban, a Kimenők között megtalálod.',
+      kept: 'A profilodban, a Küldendők között megtalálod.',
     },
     live: {
       title: 'Megjelent a hirdetés',
-      description: 'A közelben keresők már látják. Köszönjük!',
+      description: 'A közeli álláskeresők már látják. Köszönjük!',
       xp: '+{{points}} XP a megosztásért',
       open: 'Megnézem',
     },
@@ -134,8 +134,8 @@ export default {
     title: 'Hirdetés szerkesztése',
     photoFixed: 'A fotó nem cserélhető',
     posterHint:
-      'Ha módosítod az elérhetőséget, a „Aktuális” szavazatok törlődnek.',
-    ownerHint: 'A módosításaid Hitelesített jelvénnyel jelennek meg.',
+      'Ha módosítod az elérhetőséget, az „Aktuális” szavazatok törlődnek.',
+    ownerHint: 'A módosításaid Hitelesített jelzéssel jelennek meg.',
     clearsVotes_one: 'A mentéssel {{count}} „Aktuális” szavazat törlődik.',
     clearsVotes_other: 'A mentéssel {{count}} „Aktuális” szavazat törlődik.',
     saved: 'Módosítások mentve',

@@ -7,7 +7,7 @@ export default {
   removeRecent: '„{{search}}” eltávolítása',
   introTitle: 'Milyen munkát keresel?',
   introDescription:
-    'Írj be egy munkakört vagy egy üzletet. A „pincér” az angol és lengyel hirdetéseket is megtalálja.',
+    'Írj be egy munkakört vagy üzletnevet. A „pincér” szóra angol és lengyel hirdetéseket is találsz.',
   emptyTitle: 'Nincs találat',
   emptyDescription: 'Próbálj másik szót, vagy keress nagyobb körben.',
 } satisfies Translation<typeof en>;

@@ -20,7 +20,7 @@ export default {
     set: 'Jelszó beállítása',
     change: 'Jelszó módosítása',
     description:
-      'Kóddal továbbra is bármikor beléphetsz. Mentéskor a többi telefonodon kijelentkeztetünk.',
+      'Kóddal továbbra is bármikor bejelentkezhetsz. Mentéskor a többi telefonodon kijelentkeztetünk.',
     current: 'Jelenlegi jelszó',
     new: 'Új jelszó',
     hint: 'Legalább {{min}} karakter.',
@@ -31,9 +31,9 @@ export default {
     title: 'Kijelentkezel?',
     description: 'Vendégként továbbra is böngészheted az állásokat.',
     queued_one:
-      '{{count}} tétel még küldésre vár. Megmarad a telefonon, de csak akkor küldjük el, ha újra bejelentkezel itt.',
+      '{{count}} elem még küldésre vár. Megmarad a telefonon, de csak akkor küldjük el, ha újra bejelentkezel itt.',
     queued_other:
-      '{{count}} tétel még küldésre vár. Megmaradnak a telefonon, de csak akkor küldjük el őket, ha újra bejelentkezel itt.',
+      '{{count}} elem még küldésre vár. Megmarad a telefonon, de csak akkor küldjük el, ha újra bejelentkezel itt.',
   },
   deleteAccount: {
     title: 'Fiók törlése',
@@ -41,7 +41,7 @@ export default {
     content:
       'A hirdetéseidet, fotóidat, hozzászólásaidat, szavazataidat és XP-det azonnal elrejtjük, és 24 órán belül töröljük.',
     device:
-      'A piszkozataid és a küldésre váró tételek törlődnek erről a telefonról.',
+      'A piszkozataid és a küldésre váró elemek törlődnek erről a telefonról.',
     address: 'Ezzel az e-mail-címmel 30 napig nem tudsz bejelentkezni.',
     word: 'TÖRLÉS',
     label: 'Megerősítésként írd be: {{word}}',
@@ -56,7 +56,7 @@ export default {
     stored: {
       phone: {
         title: 'A telefonodon',
-        text: 'A nyelvet, a szűrőket, a választott helyet, a mentett állásokat, a legutóbbi kereséseket és a már látott állások másolatát. Bejelentkezve a munkamenetet, a piszkozatokat és a küldésre váró tételeket is.',
+        text: 'A nyelvet, a szűrőket, a választott helyet, a mentett állásokat, a legutóbbi kereséseket és a már látott állások másolatát. Ha van fiókod, a bejelentkezésedet, a piszkozatokat és a küldésre váró elemeket is.',
       },
       browsing: {
         title: 'Böngészés közben',
@@ -64,7 +64,7 @@ export default {
       },
       account: {
         title: 'Ha van fiókod',
-        text: 'Az e-mail-címedet, a nevedet, a nyelvet, az időzónát, az értesítési beállításokat, a telepítés véletlenszerű azonosítóját és kb. 1 km-es pontossággal a környékedet. Továbbá a hirdetéseidet, szavazataidat, hozzászólásaidat, XP-det, értesítéseidet, jelentéseidet, tiltásaidat és igényléseidet. A jelszónak csak a lenyomatát őrizzük. Rövid ideig a fotóidról beolvasott szöveget is tároljuk, a belépési kísérletek korlátozásához pedig az IP-címed lenyomatát.',
+        text: 'Az e-mail-címedet, a nevedet, a nyelvet, az időzónát, az értesítési beállításokat, a telepítés véletlenszerű azonosítóját és kb. 1 km-es pontossággal a környékedet. Továbbá a hirdetéseidet, szavazataidat, hozzászólásaidat, XP-det, értesítéseidet, jelentéseidet, tiltásaidat és átvételi kérelmeidet. A jelszót csak kódolt formában őrizzük. Rövid ideig a fotóidról beolvasott szöveget is tároljuk, a bejelentkezési kísérletek korlátozásához pedig kódolva az IP-címedet.',
       },
       public: {
         title: 'Amit mások látnak',
@@ -72,11 +72,11 @@ export default {
       },
       crashes: {
         title: 'Ha az app összeomlik',
-        text: 'Műszaki hibajelentés kerülhet a Bugsnaghez, a neved, az e-mail-címed és a helyzeted nélkül.',
+        text: 'Hibajelentést küldhetünk a Bugsnag szolgáltatásnak, a neved, az e-mail-címed és a helyzeted nélkül.',
       },
       deletion: {
         title: 'Ha törlöd a fiókodat',
-        text: '24 órán belül mindent törlünk. Az e-mail-címed lenyomata 30 napig megmarad, hogy addig ne lehessen vele bejelentkezni.',
+        text: '24 órán belül mindent törlünk. Az e-mail-címed kódolt formában 30 napig megmarad, hogy addig ne lehessen vele bejelentkezni.',
       },
     },
     creditsHeading: 'Források',

@@ -3,7 +3,7 @@ import type {PolishTranslation} from '../types';
 
 export default {
   guest: {
-    title: 'Widzisz ogłoszenie o pracy?',
+    title: 'Widzisz ogłoszenie o pracę?',
     description:
       'Zaloguj się i zrób zdjęcie, a osoby w okolicy zobaczą ofertę w kilka sekund.',
   },
@@ -15,7 +15,7 @@ export default {
   location: {
     found: 'Lokalizacja ustalona',
     approximate: 'Przybliżona lokalizacja',
-    searching: 'Szukamy lokalizacji…',
+    searching: 'Ustalamy lokalizację…',
     missing: 'Brak sygnału GPS',
     off: 'Włącz lokalizację',
     blockedDescription:
@@ -23,12 +23,12 @@ export default {
   },
   permission: {
     title: 'Zezwól na dostęp do aparatu',
-    description: 'Vitrina używa go tylko na tym ekranie.',
+    description: 'Vitrina nigdy nie używa go w tle.',
     action: 'Zezwól',
   },
   unavailable: {
     title: 'Aparat się nie uruchomił',
-    description: 'Możesz zrobić zdjęcie systemowym aparatem telefonu.',
+    description: 'Możesz zrobić zdjęcie zwykłym aparatem w telefonie.',
     action: 'Otwórz aparat',
   },
   error: {

@@ -5,7 +5,7 @@ export default {
   form: {
     title: 'Przejmij ogłoszenie',
     description:
-      'To Twoja firma? Po akceptacji moderatora ogłoszenie zostanie oznaczone jako zweryfikowane i tylko Ty je edytujesz.',
+      'To Twoja firma? Gdy moderator przyjmie wniosek, oznaczymy ogłoszenie jako zweryfikowane i tylko Ty zmienisz jego treść.',
     businessName: 'Nazwa firmy',
     role: 'Twoje stanowisko',
     rolePlaceholder: 'Właściciel, kierowniczka…',
@@ -20,8 +20,7 @@ export default {
     photoPreview: 'Twoje zdjęcie potwierdzające',
     takePhoto: 'Zrób zdjęcie',
     pickPhoto: 'Wybierz z galerii',
-    cameraUnavailable:
-      'Nie udało się otworzyć aparatu. Wybierz zdjęcie z galerii.',
+    cameraUnavailable: 'Aparat się nie uruchomił. Wybierz zdjęcie z galerii.',
     submit: 'Wyślij wniosek',
     sent: 'Wniosek wysłany. Powiadomimy Cię o decyzji.',
   },
@@ -29,12 +28,12 @@ export default {
   empty: {
     title: 'Nie masz jeszcze wniosków',
     description:
-      'Któreś ogłoszenie jest Twoje? Otwórz je i przejmij z poziomu menu, aby je zweryfikować.',
+      'Któreś ogłoszenie jest Twoje? Otwórz je i wybierz z menu „Przejmij ogłoszenie”, aby je zweryfikować.',
     action: 'Znajdź swoje ogłoszenie',
   },
   state: {Pending: 'Oczekuje', Approved: 'Przyjęty', Rejected: 'Odrzucony'},
   explanation: {
-    Pending: 'Moderator sprawdza Twoje potwierdzenie.',
+    Pending: 'Moderator sprawdza Twój wniosek.',
     Rejected: 'Moderator nie mógł przyjąć tego wniosku.',
   },
   noticeRemoved: 'To ogłoszenie nie jest już dostępne',
@@ -43,8 +42,8 @@ export default {
     action: 'Oznacz jako obsadzone',
     title: 'Stanowisko jest obsadzone?',
     description:
-      'Ogłoszenie zniknie z listy i z mapy, a jego status zmieni się na Obsadzone. Tego nie można cofnąć.',
+      'Ogłoszenie zniknie z listy i z mapy, a jego status zmieni się na „Obsadzone”. Tego nie można cofnąć.',
     confirm: 'Tak, obsadzone',
-    done: 'Oferta oznaczona jako obsadzona.',
+    done: 'Stanowisko oznaczono jako obsadzone.',
   },
 } satisfies PolishTranslation<typeof en>;

@@ -22,8 +22,8 @@ export default {
   menu: {
     label: 'Opcje komentarza: {{name}}',
     reportComment: 'Zgłoś komentarz',
-    reportAuthor: 'Zgłoś autora',
-    blockAuthor: 'Zablokuj autora',
+    reportAuthor: 'Zgłoś tę osobę',
+    blockAuthor: 'Zablokuj tę osobę',
   },
   form: {
     title: 'Dodaj komentarz',

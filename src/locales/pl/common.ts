@@ -80,7 +80,7 @@ export default {
     cancel: 'Edytuj dalej',
   },
   permission: {
-    openSettings: 'Otwórz ustawienia telefonu',
+    openSettings: 'Ustawienia telefonu',
     camera: {
       title: 'Brak dostępu do aparatu',
       description:
@@ -100,7 +100,7 @@ export default {
   crash: {
     title: 'Coś poszło nie tak',
     description:
-      'Twoje szkice i wszystko, co czeka na wysłanie, jest bezpieczne.',
+      'Twoje szkice i wszystko, co czeka na wysłanie, są bezpieczne.',
     action: 'Wróć do ofert',
   },
 } satisfies PolishTranslation<typeof en>;

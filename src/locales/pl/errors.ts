@@ -7,15 +7,15 @@ export default {
       'Nie możemy połączyć się z Vitriną. Sprawdź połączenie i spróbuj ponownie.',
     validationFailed: 'Niektóre dane wymagają poprawki.',
     malformedRequest: 'Dane nie dotarły poprawnie. Spróbuj ponownie.',
-    requestTooLarge: 'To jest za duże, aby wysłać.',
+    requestTooLarge: 'Tego nie da się wysłać, bo jest za duże.',
     notFound: 'Ta treść nie jest już dostępna.',
-    forbidden: 'Twoje konto nie może tego zrobić.',
+    forbidden: 'Nie masz do tego uprawnień.',
     rateLimited: 'Zbyt wiele prób. Odczekaj chwilę i spróbuj ponownie.',
     idempotencyKeyReused: 'To zostało już wysłane.',
     internalError: 'Coś poszło nie tak po naszej stronie. Spróbuj ponownie.',
     serviceUnavailable: 'Vitrina jest chwilowo niedostępna. Spróbuj za minutę.',
     signInRequired: 'Zaloguj się, aby to zrobić.',
-    invalidToken: 'Sesja wygasła. Zaloguj się ponownie.',
+    invalidToken: 'Wylogowaliśmy Cię. Zaloguj się ponownie.',
     accountSuspended:
       'Moderator zawiesił Twoje konto. Nadal możesz przeglądać oferty.',
     accountDeleted:
@@ -40,28 +40,28 @@ export default {
     ocrUnavailable:
       'Nie możemy teraz odczytać ogłoszenia. Możesz wpisać dane ręcznie.',
     noticeLimitReached:
-      'Dzienny limit to 20 ogłoszeń i został już wykorzystany. Kolejne dodasz jutro.',
+      'Dzienny limit 20 ogłoszeń został wykorzystany. Kolejne dodasz jutro.',
     commentLimitReached:
-      'Dzienny limit to 30 komentarzy i został już wykorzystany. Kolejne dodasz jutro.',
-    noticeClosed: 'Ta oferta nie jest już aktywna.',
+      'Dzienny limit 30 komentarzy został wykorzystany. Kolejne dodasz jutro.',
+    noticeClosed: 'Ta oferta nie jest już aktualna.',
     noticeVerified:
       'Pracodawca zweryfikował to ogłoszenie, więc tylko on może je edytować.',
     ownContent: 'Nie możesz tego zrobić z własną treścią.',
     noticeAlreadyClaimed: 'Pracodawca już przejął to ogłoszenie.',
-    claimAlreadyPending:
-      'Twój wniosek o to ogłoszenie już czeka na moderatora.',
+    claimAlreadyPending: 'Twój wniosek o przejęcie już czeka na moderatora.',
   },
   field: {
     required: 'Uzupełnij to pole.',
-    invalid: 'To nie wygląda poprawnie.',
-    tooShort: 'To jest za krótkie.',
-    tooLong: 'To jest za długie.',
+    invalid: 'Sprawdź, czy nie ma tu błędu.',
+    tooShort: 'Za mało znaków.',
+    tooLong: 'Za dużo znaków.',
     tooMany: 'Za dużo pozycji.',
     outOfRange: 'Ta liczba jest za mała lub za duża.',
     invalidEmail: 'Podaj pełny adres, np. imie@example.com.',
     invalidPhone: 'To nie jest pełny numer telefonu.',
     offensiveText: 'Usuń obraźliwe słowa.',
-    freeMailDomain: 'Podaj adres w domenie firmy albo wyślij zdjęcie.',
+    freeMailDomain:
+      'Darmowy adres nie wystarczy. Podaj firmowy albo wyślij zdjęcie.',
   },
   minLength_one: 'Wpisz co najmniej {{count}} znak.',
   minLength_few: 'Wpisz co najmniej {{count}} znaki.',

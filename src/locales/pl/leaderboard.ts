@@ -4,15 +4,15 @@ import type {PolishTranslation} from '../types';
 export default {
   period: {weekly: 'Tygodniowy', allTime: 'Ogólny'},
   you: 'Ty',
-  blockedUser: 'Zablokowane konto',
+  blockedUser: 'Zablokowana osoba',
   entry: 'Miejsce {{position}}: {{name}}, {{xp}}',
   unranked: 'Dodaj lub potwierdź ogłoszenie, aby trafić do rankingu.',
-  report: 'Zgłoś użytkownika',
-  block: 'Zablokuj użytkownika',
+  report: 'Zgłoś tę osobę',
+  block: 'Zablokuj tę osobę',
   empty: {
     weekly: 'W tym tygodniu nikt nie ma jeszcze punktów',
     allTime: 'Nikt nie ma jeszcze punktów',
-    description: 'Dodaj jedno ogłoszenie, a pierwsze miejsce jest Twoje.',
+    description: 'Dodaj ogłoszenie i zajmij pierwsze miejsce.',
   },
   guest: {
     title: 'Kto znajduje najwięcej ofert?',

@@ -32,13 +32,13 @@ export default {
   emptyFiltered: 'Żadna oferta tutaj nie pasuje do filtrów',
   zoomOut: 'Oddal mapę',
   clearFilters: 'Wyczyść filtry',
-  offline: 'Brak internetu. Oferty mogą być nieaktualne.',
-  offlineEmpty: 'Brak internetu. Oferty pojawią się, gdy wróci połączenie.',
+  offline: 'Brak połączenia. Oferty mogą być nieaktualne.',
+  offlineEmpty: 'Brak połączenia. Oferty pojawią się, gdy wróci internet.',
   myLocation: 'Pokaż moją lokalizację',
   locationDenied:
     'Zezwól na dostęp do lokalizacji, aby zobaczyć, gdzie jesteś.',
   locationFailed:
-    'Nie udało się ustalić, gdzie jesteś. Sprawdź, czy lokalizacja jest włączona.',
+    'Nie udało się ustalić lokalizacji. Sprawdź, czy jest włączona.',
   preview: {
     position: '{{position}} z {{total}} w tym miejscu',
     previous: 'Poprzednia oferta',

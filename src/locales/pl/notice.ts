@@ -15,7 +15,7 @@ export default {
   neverPay: 'Nigdy nie płać za przyjęcie do pracy.',
   noApp: 'Żadna aplikacja w telefonie nie może tego otworzyć.',
   removed: {
-    title: 'To ogłoszenie jest już niedostępne',
+    title: 'To ogłoszenie nie jest już dostępne',
     description: 'Zostało usunięte, ale w pobliżu mogą być inne oferty.',
   },
   status: {
@@ -49,7 +49,7 @@ export default {
     },
   },
   vote: {
-    question: 'Czy to nadal aktualne?',
+    question: 'Nadal aktualne?',
     closed: 'Głosowanie zakończone',
     lastConfirmed: 'Potwierdzono {{age}}',
     open: 'Aktualne',
@@ -58,7 +58,7 @@ export default {
     ownNotice: 'To Twoje ogłoszenie, więc głosują na nie inni.',
   },
   queued: {
-    sending: 'Wysyłanie…',
+    sending: 'Wysyłamy…',
     offline: 'Wyślemy, gdy wróci internet',
     refused: 'Nie wysłano. {{reason}}',
   },
@@ -79,7 +79,7 @@ export default {
   menu: {
     share: 'Udostępnij link',
     markFilled: 'Oznacz jako obsadzone',
-    claim: 'Przejmij to ogłoszenie',
+    claim: 'Przejmij ogłoszenie',
     report: 'Zgłoś',
     block: 'Zablokuj autora',
   },

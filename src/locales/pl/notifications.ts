@@ -11,7 +11,7 @@ export default {
   empty: {
     title: 'Na razie nic nowego',
     description:
-      'Tu pojawią się nowe oferty z Twojej okolicy i odpowiedzi na Twoje ogłoszenia.',
+      'Tu pojawią się nowe oferty z Twojej okolicy i komentarze do Twoich ogłoszeń.',
     action: 'Ustaw swoją okolicę',
   },
   kind: {
@@ -25,12 +25,12 @@ export default {
     claimRejected: 'Twój wniosek został odrzucony',
   },
   push: {
-    pushNearby: 'Alerty o ofertach w pobliżu',
-    pushReplies: 'Alerty o odpowiedziach',
-    granted: 'Najwyżej 5 alertów dziennie, gdy Vitrina jest otwarta.',
+    pushNearby: 'Powiadamiaj o ofertach w pobliżu',
+    pushReplies: 'Powiadamiaj o odpowiedziach',
+    granted: 'Najwyżej 5 powiadomień push dziennie, gdy Vitrina jest otwarta.',
     requestable: 'Po włączeniu telefon poprosi o zgodę.',
     blocked:
-      'Alerty są wyłączone w ustawieniach telefonu. Wszystko nadal znajdziesz w aplikacji.',
+      'Powiadomienia są wyłączone w ustawieniach telefonu. Wszystko nadal znajdziesz w aplikacji.',
   },
   settings: {
     title: 'Ustawienia powiadomień',

@@ -25,15 +25,15 @@ export default {
     },
   },
   location: {
-    title: 'Znajdź pracę najbliżej siebie',
+    title: 'Znajdź pracę w okolicy',
     description:
-      'Vitrina używa lokalizacji, by znaleźć ogłoszenia w pobliżu, i tylko gdy jest otwarta. Inni nie widzą, gdzie jesteś.',
+      'Vitrina używa lokalizacji, aby znaleźć ogłoszenia w pobliżu – tylko gdy jest otwarta. Inni nie widzą, gdzie jesteś.',
     use: 'Użyj mojej lokalizacji',
-    follows: 'Szuka tam, gdzie akurat jesteś',
+    follows: 'Szukamy tam, gdzie akurat jesteś',
     chooseCity: 'Wolę wybrać miasto',
     denied: 'Vitrina nie ma dostępu do lokalizacji. Możesz wybrać miasto.',
     noFix:
-      'Nie udało się ustalić Twojego położenia. Włącz lokalizację lub wybierz miasto.',
+      'Nie udało się ustalić lokalizacji. Sprawdź, czy jest włączona, lub wybierz miasto.',
   },
   city: {
     title: 'Gdzie szukasz pracy?',

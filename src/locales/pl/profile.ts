@@ -38,7 +38,7 @@ export default {
     unsent: {
       draft: 'Szkic',
       queued: 'Czeka na wysłanie',
-      stopped: 'Wymaga Twojej uwagi',
+      stopped: 'Wymaga uwagi',
     },
     empty: 'Nie masz jeszcze ogłoszeń',
     emptyDescription:
@@ -47,7 +47,7 @@ export default {
   rejectionReason: {
     inappropriatePhoto: 'Zdjęcie prawdopodobnie zawiera niedozwolone treści.',
     offensivePhotoText: 'Tekst na zdjęciu zawiera obraźliwe słowa.',
-    offensiveText: 'Tytuł lub opis zawiera obraźliwe słowa.',
+    offensiveText: 'Tytuł lub wpisana treść zawiera obraźliwe słowa.',
     moderatorDecision:
       'Moderator uznał, że to ogłoszenie nie pasuje do Vitriny.',
     reportUpheld: 'Ogłoszenie zostało zgłoszone i moderator je usunął.',

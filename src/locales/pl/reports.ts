@@ -5,7 +5,7 @@ export default {
   title: {
     notice: 'Zgłoś ogłoszenie',
     comment: 'Zgłoś komentarz',
-    user: 'Zgłoś użytkownika',
+    user: 'Zgłoś tę osobę',
   },
   question: 'Co jest nie tak?',
   reason: {

@@ -4,22 +4,22 @@ import type {PolishTranslation} from '../types';
 export default {
   title: 'Sprawdź i opublikuj',
   publish: 'Opublikuj',
-  checkPin: 'Sprawdź pinezkę i ponownie naciśnij Opublikuj.',
+  checkPin: 'Sprawdź pinezkę i ponownie dotknij „Opublikuj”.',
   retake: 'Nowe zdjęcie',
   readAgain: 'Odczytaj ponownie',
   zoomPhoto: 'Powiększ zdjęcie',
   recognition: {
     reading: {
-      title: 'Czytamy ogłoszenie…',
+      title: 'Odczytujemy…',
       description: 'W tym czasie możesz już pisać.',
     },
     read: {
-      title: 'Odczytano ogłoszenie',
-      description: 'Porównaj kontakt ze zdjęciem.',
+      title: 'Tekst odczytany',
+      description: 'Porównaj dane kontaktowe ze zdjęciem.',
     },
     readWithoutContacts: {
-      title: 'Odczytano ogłoszenie',
-      description: 'Nie znaleźliśmy kontaktu. Jeśli go widzisz, wpisz.',
+      title: 'Tekst odczytany',
+      description: 'Brak danych kontaktowych. Jeśli je widzisz, wpisz.',
     },
     noText: {
       title: 'Nie znaleźliśmy tekstu',
@@ -28,7 +28,7 @@ export default {
     offline: {
       title: 'Brak połączenia',
       description:
-        'Wpisz dane albo zachowaj szkic, a odczytamy go po połączeniu.',
+        'Wpisz dane albo zachowaj szkic, a zdjęcie odczytamy później.',
     },
     unavailable: {
       title: 'Nie udało się odczytać',
@@ -80,7 +80,7 @@ export default {
     confirm: 'Kontynuuj',
   },
   contactCheck: {
-    title: 'Czy kontakt się zgadza?',
+    title: 'Dane kontaktowe się zgadzają?',
     description:
       'Odczytaliśmy zdjęcie w trakcie edycji. Jedna błędna cyfra i ktoś zadzwoni do obcej osoby.',
     confirm: 'Tak, opublikuj',
@@ -106,7 +106,7 @@ export default {
     snapAnother: 'Sfotografuj kolejne',
     uploading: {
       title: 'Wysyłamy…',
-      description: 'Możesz opuścić ten ekran. Wysyłanie będzie trwać.',
+      description: 'Możesz opuścić ten ekran, a my dokończymy wysyłanie.',
     },
     checking: 'To potrwa kilka sekund. Możesz wyjść, damy znać o wyniku.',
     awaitingModerator:
@@ -121,7 +121,7 @@ export default {
     refused: {
       title: 'Jeszcze nieopublikowane',
       fix: 'Popraw dane',
-      kept: 'Znajdziesz je w Skrzynce nadawczej w profilu.',
+      kept: 'Ogłoszenie czeka w Skrzynce nadawczej w Twoim profilu.',
     },
     live: {
       title: 'Ogłoszenie jest już widoczne',
@@ -133,7 +133,7 @@ export default {
   edit: {
     title: 'Edytuj ogłoszenie',
     photoFixed: 'Zdjęcia nie można zmienić',
-    posterHint: 'Zmiana kontaktu usuwa głosy „Aktualne”.',
+    posterHint: 'Zmiana danych kontaktowych usuwa głosy „Aktualne”.',
     ownerHint: 'Twoje zmiany pojawią się z odznaką „Zweryfikowane”.',
     clearsVotes_one: 'Zapisanie usunie {{count}} głos „Aktualne”.',
     clearsVotes_few: 'Zapisanie usunie {{count}} głosy „Aktualne”.',

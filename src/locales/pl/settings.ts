@@ -8,13 +8,13 @@ export default {
   unit: {km: 'Kilometry', mi: 'Mile'},
   signedInAs: 'Zalogowano jako {{email}}',
   blocked: {
-    title: 'Zablokowani użytkownicy',
+    title: 'Zablokowane osoby',
     unblock: 'Odblokuj',
     unblockUser: 'Odblokuj: {{name}}',
     done: 'Odblokowano konto {{name}}.',
     empty: 'Nikogo nie blokujesz',
     emptyDescription:
-      'Każdego zablokujesz w menu jego ogłoszenia lub komentarza albo w rankingu.',
+      'Osobę zablokujesz w menu jej ogłoszenia lub komentarza albo w rankingu.',
   },
   password: {
     set: 'Ustaw hasło',
@@ -44,7 +44,7 @@ export default {
     heading: 'Tego nie można cofnąć',
     content:
       'Twoje ogłoszenia, zdjęcia, komentarze, głosy i XP od razu ukryjemy i usuniemy w ciągu 24 godzin.',
-    device: 'Szkice i wszystko, co czeka na wysłanie, zniknie z tego telefonu.',
+    device: 'Szkice i wszystko, co czeka na wysłanie, znikną z tego telefonu.',
     address: 'Przez 30 dni nie zalogujesz się tym adresem e-mail.',
     word: 'USUŃ',
     label: 'Wpisz {{word}}, aby potwierdzić',
@@ -59,7 +59,7 @@ export default {
     stored: {
       phone: {
         title: 'W Twoim telefonie',
-        text: 'Język, filtry, wybrane miejsce, zapisane oferty, ostatnie wyszukiwania i kopię obejrzanych ofert. Po zalogowaniu także sesję, szkice i wszystko, co czeka na wysłanie.',
+        text: 'Język, filtry, wybrane miejsce, zapisane oferty, ostatnie wyszukiwania i kopię obejrzanych ofert. Po zalogowaniu także dane logowania, szkice i wszystko, co czeka na wysłanie.',
       },
       browsing: {
         title: 'Podczas przeglądania',
@@ -67,7 +67,7 @@ export default {
       },
       account: {
         title: 'Gdy masz konto',
-        text: 'Adres e-mail, nazwę, język, strefę czasową, ustawienia powiadomień, losowy identyfikator instalacji i Twoją okolicę z dokładnością do ok. 1 km. Także Twoje ogłoszenia, głosy, komentarze, XP, powiadomienia, zgłoszenia, blokady i wnioski. Hasło przechowujemy tylko jako skrót. Przez krótki czas mamy też tekst odczytany z Twoich zdjęć oraz skrót adresu IP, aby ograniczać próby logowania.',
+        text: 'Adres e-mail, nazwę, język, strefę czasową, ustawienia powiadomień, losowy identyfikator instalacji i Twoją okolicę z dokładnością do ok. 1 km. Także Twoje ogłoszenia, głosy, komentarze, XP, powiadomienia, zgłoszenia, blokady i wnioski. Hasło przechowujemy tylko w zakodowanej postaci. Przez krótki czas mamy też tekst odczytany z Twoich zdjęć oraz zakodowany adres IP, aby ograniczać próby logowania.',
       },
       public: {
         title: 'Co widzą inni',
@@ -79,7 +79,7 @@ export default {
       },
       deletion: {
         title: 'Po usunięciu konta',
-        text: 'Wszystko usuwamy w ciągu 24 godzin. Skrót adresu e-mail zostaje na 30 dni, aby nie dało się nim zalogować.',
+        text: 'Wszystko usuwamy w ciągu 24 godzin. Zakodowany adres e-mail zostaje na 30 dni, aby nie dało się nim zalogować.',
       },
     },
     creditsHeading: 'Źródła',
