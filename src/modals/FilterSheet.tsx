@@ -1,22 +1,21 @@
+import type {BottomSheetFooterProps} from '@gorhom/bottom-sheet';
 import {useAtom} from 'jotai';
-import type {ReactElement} from 'react';
+import {type ReactElement, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {
-  DEFAULT_FILTERS,
   filtersAtom,
   MAX_AGE_OPTIONS_HOURS,
   RADIUS_OPTIONS_KM,
 } from '@/atoms/filters';
-import ActionBar from '@/components/ActionBar';
-import Button from '@/components/Button';
 import Chip from '@/components/Chip';
 import CategoryFilterChips from '@/components/filters/CategoryFilterChips';
 import {formatMaxAge} from '@/components/filters/formatMaxAge';
 import ChipGroup from '@/components/form/ChipGroup';
 import {useFormatters} from '@/hooks/useFormatters';
 
+import FilterSheetFooter from './FilterSheetFooter';
 import Sheet, {type SheetControlProps} from './Sheet';
 
 interface FilterSheetProps extends SheetControlProps {
@@ -33,15 +32,19 @@ export default function FilterSheet({
   const {formatRadius} = useFormatters();
   const [filters, setFilters] = useAtom(filtersAtom);
 
-  const clearFilters = (): void =>
-    setFilters(
-      isDistanceHidden
-        ? {...DEFAULT_FILTERS, radiusKm: filters.radiusKm}
-        : DEFAULT_FILTERS,
-    );
+  // A new component identity would remount the footer and cancel a press.
+  const renderFooter = useCallback(
+    (props: BottomSheetFooterProps) => (
+      <FilterSheetFooter {...props} isDistanceHidden={isDistanceHidden} />
+    ),
+    [isDistanceHidden],
+  );
 
   return (
-    <Sheet {...sheetProps} title={t('feed.filters.title')}>
+    <Sheet
+      {...sheetProps}
+      title={t('feed.filters.title')}
+      footerComponent={renderFooter}>
       <View className="gap-3 px-5 pb-4">
         {!isDistanceHidden && (
           <ChipGroup role="radiogroup" label={t('feed.filters.distance')}>
@@ -71,18 +74,6 @@ export default function FilterSheet({
           <CategoryFilterChips />
         </ChipGroup>
       </View>
-      <ActionBar className="flex-row pb-0">
-        <Button
-          variant="secondary"
-          label={t('feed.filters.clear')}
-          onPress={clearFilters}
-        />
-        <Button
-          label={t('feed.filters.apply')}
-          onPress={sheetProps.onClose}
-          className="flex-1"
-        />
-      </ActionBar>
     </Sheet>
   );
 }

@@ -2,11 +2,18 @@ import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  type BottomSheetFooterProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import {useSetAtom} from 'jotai';
-import {type ReactElement, type ReactNode, useEffect, useRef} from 'react';
+import {
+  type FC,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useRef,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -24,6 +31,8 @@ export interface SheetControlProps {
 interface SheetProps extends SheetControlProps {
   title: string;
   children: ReactNode;
+  /** Stays in view while the content scrolls, and pads the bottom inset itself. */
+  footerComponent?: FC<BottomSheetFooterProps>;
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
@@ -58,6 +67,7 @@ export default function Sheet({
   onClose,
   title,
   children,
+  footerComponent,
 }: SheetProps): ReactElement {
   const {backButton} = useAdapters();
   const setOpenSheetCount = useSetAtom(openSheetCountAtom);
@@ -65,6 +75,7 @@ export default function Sheet({
   const isPresentedRef = useRef(false);
   const insets = useSafeAreaInsets();
   const {height} = useWindowDimensions();
+  const hasFooter = footerComponent !== undefined;
 
   useEffect(() => {
     if (isVisible) {
@@ -108,14 +119,16 @@ export default function Sheet({
       maxDynamicContentSize={height - insets.top - 12}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
+      footerComponent={footerComponent}
       handleComponent={Handle}>
-      <BottomSheetScrollView>
+      <BottomSheetScrollView enableFooterMarginAdjustment={hasFooter}>
         <View
           role="dialog"
-          aria-modal
+          // The footer is rendered outside this view, and must stay reachable.
+          aria-modal={!hasFooter}
           aria-label={title}
           onAccessibilityEscape={onClose}
-          style={{paddingBottom: insets.bottom + 12}}>
+          style={{paddingBottom: hasFooter ? 0 : insets.bottom + 12}}>
           <AppText role="heading" variant="title" className="px-5 pb-3 pt-2">
             {title}
           </AppText>
