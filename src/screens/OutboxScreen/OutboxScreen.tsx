@@ -29,12 +29,14 @@ export default function OutboxScreen({
   const isOnline = useIsOnline();
   const actions = useAtomValue(queuedActionsAtom);
   const drafts = useAtomValue(draftsAtom);
+  const isEmpty = actions.length + drafts.length === 0;
 
   return (
     <ScreenLayout>
       <ScreenHeader title={t('outbox.title')} />
-      <ScrollView contentContainerClassName="grow gap-6 px-5 pb-6 pt-2">
-        {actions.length + drafts.length === 0 && (
+      <ScrollView
+        contentContainerClassName={isEmpty ? 'grow' : 'gap-6 px-5 pb-6 pt-2'}>
+        {isEmpty && (
           <EmptyState
             illustration={OutboxIllustration}
             title={t('outbox.empty.title')}

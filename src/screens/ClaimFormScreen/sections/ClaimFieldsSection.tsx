@@ -1,7 +1,7 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useEffect, useRef} from 'react';
 import {type Control, useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {type ScrollView, View} from 'react-native';
 
 import {type Notice, ProofType} from '@/api/generated/api';
 import AppText from '@/components/AppText';
@@ -27,8 +27,17 @@ export default function ClaimFieldsSection({
 }: ClaimFieldsSectionProps): ReactElement {
   const {t} = useTranslation();
   const {field: proofType} = useController({control, name: 'proofType'});
+  const scrollRef = useRef<ScrollView>(null);
+
+  // On a small screen the photo buttons are below the viewport.
+  useEffect(() => {
+    if (proofType.value === 'photo') {
+      scrollRef.current?.scrollToEnd();
+    }
+  }, [proofType.value]);
+
   return (
-    <FormScrollView>
+    <FormScrollView ref={scrollRef}>
       <View className="gap-2.5 rounded-card bg-brand-tint p-3.5">
         {notice && (
           <View className="flex-row items-center gap-3">
