@@ -77,6 +77,24 @@ test('feed without notices', async ({openPhone, captureScreen, t}) => {
   await captureScreen(page, 'feed-error');
 });
 
+test('crash', async ({server, openPhone, captureScreen, t}) => {
+  const notice = await publishNotice(await createUser(server), {
+    lat: 48.1,
+    lng: 20.78,
+  });
+  const page = await openPhone({device: {position: EMPTY_COUNTRYSIDE}});
+  await page.getByText(t('feed.empty')).waitFor();
+  // A category without an icon throws while the card renders.
+  await page.route(LIST_URL, route =>
+    route.fulfill({
+      json: {items: [{...notice, category: 'unknown'}], nextCursor: null},
+    }),
+  );
+  await page.getByRole('checkbox').first().click();
+  await page.getByText(t('common.crash.title'), {exact: true}).waitFor();
+  await captureScreen(page, 'crash');
+});
+
 test('origin', async ({openPhone, captureScreen, t}) => {
   const page = await openPhone();
   await pressButton(page, t('feed.changeOrigin', {name: 'Budapest'}));

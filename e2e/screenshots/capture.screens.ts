@@ -2,11 +2,8 @@ import {expect, type Page, type Route} from '@playwright/test';
 
 import type {ErrorBody} from '@/api/generated/api';
 
-import {
-  type DeviceSettingsPatch,
-  POSITIONS,
-} from '../../dev/device/deviceSettings';
-import {createUser, publishNotice, voteOnNotice} from '../support/apiActions';
+import {POSITIONS} from '../../dev/device/deviceSettings';
+import {createUser, publishNotice} from '../support/apiActions';
 import {
   keepDraftAndCloseCamera,
   openOutbox,
@@ -259,6 +256,12 @@ test('duplicate and outbox', async ({server, openPhone, captureScreen, t}) => {
   await page.getByRole('button', {name: notice.title}).first().click();
   await page.getByRole('button', {name: t('notice.vote.open')}).click();
   await pressButton(page, t('common.back'));
+  await page.getByRole('tab', {name: t('common.tab.Profile')}).click();
+  await page
+    .getByText(t('profile.signs.unsent.queued'))
+    .evaluate(badge => badge.scrollIntoView({block: 'center'}));
+  await captureScreen(page, 'profile-unsent-signs');
+
   await openOutbox(page, t);
   await captureScreen(page, 'outbox');
 
@@ -272,20 +275,4 @@ test('duplicate and outbox', async ({server, openPhone, captureScreen, t}) => {
     t('outbox.discard.label', {title: t('outbox.untitled')}),
   );
   await captureScreen(page, 'outbox-discard');
-});
-
-test('edit', async ({server, openPhone, captureScreen, t}) => {
-  const user = await createUser(server);
-  const notice = await publishNotice(user, getSpot(4));
-  await voteOnNotice(await createUser(server), notice.id, 'open');
-  const page = await openPhone({user, link: `vitrina://n/${notice.id}`});
-  await pressButton(page, t('common.more'));
-  await pressButton(page, t('common.edit'));
-  await waitForText(page, t('review.edit.photoFixed'));
-  await captureScreen(page, 'edit-notice');
-
-  await page
-    .getByRole('textbox', {name: t('review.form.phones.label')})
-    .fill('06 30 765 4321');
-  await captureScreen(page, 'edit-notice-contact-changed');
 });
