@@ -3,8 +3,9 @@ import type {Translation} from '../types';
 
 export default {
   email: {
-    title: 'Jelentkezz be vagy regisztrálj',
-    description: 'E-mailben küldünk egy hatjegyű kódot. Jelszó nem kell.',
+    title: 'Jelentkezz be',
+    description:
+      'E-mailben küldünk egy hatjegyű kódot. Nem kell hozzá se jelszó, se regisztráció.',
     label: 'E-mail-cím',
     submit: 'Kérem a kódot',
     usePassword: 'Bejelentkezés jelszóval',
