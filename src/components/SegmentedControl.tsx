@@ -6,6 +6,9 @@ import {mergeClassNames} from '@/utils/mergeClassNames';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
+/** With more options, equal widths wrap the longer labels on a narrow screen. */
+const MAX_EQUAL_WIDTH_OPTIONS = 3;
+
 interface SegmentedControlProps<Value extends string | number> {
   role: 'tablist' | 'radiogroup';
   label: string;
@@ -37,7 +40,10 @@ export default function SegmentedControl<Value extends string | number>({
               ? {role: 'tab', 'aria-selected': isSelected}
               : {role: 'radio', 'aria-checked': isSelected})}
             onPress={() => onChange(option)}
-            className="min-h-11 flex-1 px-0.5 py-1">
+            className={mergeClassNames(
+              'min-h-11 px-0.5 py-1',
+              options.length > MAX_EQUAL_WIDTH_OPTIONS ? 'flex-auto' : 'flex-1',
+            )}>
             <View
               className={mergeClassNames(
                 'grow justify-center rounded-[9px] border border-transparent',

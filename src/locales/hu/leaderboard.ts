@@ -4,7 +4,7 @@ import type {Translation} from '../types';
 export default {
   period: {weekly: 'Heti', allTime: 'Összesített'},
   you: 'Te',
-  blockedUser: 'Letiltott felhasználó',
+  blockedUser: 'Letiltva',
   entry: '{{position}}. hely: {{name}}, {{xp}}',
   unranked:
     'Fotózz le vagy erősíts meg egy hirdetést, és felkerülsz a listára.',

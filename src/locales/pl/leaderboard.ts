@@ -4,7 +4,7 @@ import type {PolishTranslation} from '../types';
 export default {
   period: {weekly: 'Tygodniowy', allTime: 'Ogólny'},
   you: 'Ty',
-  blockedUser: 'Zablokowana osoba',
+  blockedUser: 'Nazwa ukryta',
   entry: 'Miejsce {{position}}: {{name}}, {{xp}}',
   unranked: 'Dodaj lub potwierdź ogłoszenie, aby trafić do rankingu.',
   report: 'Zgłoś tę osobę',
