@@ -2,11 +2,12 @@ import {screen, userEvent} from '@testing-library/react-native';
 
 import {buildNotice, buildProfile} from './support/fixtures';
 import {createTestApp, renderApp} from './support/renderApp';
+import {TAB_ROLE} from './support/tabRole';
 
 test('the first start uses the first supported device language', async () => {
   renderApp(await createTestApp({device: {languageCodes: ['de', 'pl']}}));
 
-  expect(await screen.findByRole('tab', {name: 'Oferty'})).toBeSelected();
+  expect(await screen.findByRole(TAB_ROLE, {name: 'Oferty'})).toBeSelected();
 });
 
 test('a token that outlived an uninstall is not used', async () => {
@@ -14,7 +15,7 @@ test('a token that outlived an uninstall is not used', async () => {
   app.adapters.storage.remove('sessionUserId');
   renderApp(app);
 
-  await userEvent.press(await screen.findByRole('tab', {name: 'Profile'}));
+  await userEvent.press(await screen.findByRole(TAB_ROLE, {name: 'Profile'}));
 
   expect(await screen.findByRole('button', {name: 'Sign in'})).toBeVisible();
 });
@@ -51,6 +52,6 @@ describe('a screen that throws while it renders', () => {
       screen.getByRole('button', {name: 'Back to the feed'}),
     );
 
-    expect(await screen.findByRole('tab', {name: 'Feed'})).toBeSelected();
+    expect(await screen.findByRole(TAB_ROLE, {name: 'Feed'})).toBeSelected();
   });
 });

@@ -3,6 +3,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import type {ServerMessage} from '@/api/generated/api';
 
 import type {TestApp} from '../support/renderApp';
+import {TAB_ROLE} from '../support/tabRole';
 
 type Method = 'post' | 'put' | 'patch' | 'delete';
 
@@ -11,7 +12,7 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 }
 
 export async function openTab(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('tab', {name}));
+  fireEvent.press(await screen.findByRole(TAB_ROLE, {name}));
 }
 
 export async function fillField(label: string, text: string): Promise<void> {

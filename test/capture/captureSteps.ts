@@ -5,8 +5,9 @@ import type {Notice, OcrResult} from '@/api/generated/api';
 import {buildNotice, buildProfile} from '../support/fixtures';
 import type {MemoryDeviceOptions} from '../support/memoryDevice';
 import {createTestApp, type TestApp} from '../support/renderApp';
+import {TAB_ROLE} from '../support/tabRole';
 
-export const PROFILE = buildProfile();
+const PROFILE = buildProfile();
 
 export const OCR_RESULT: OcrResult = {
   text: 'Barista wanted\n06 30 123 4567',
@@ -36,7 +37,7 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 }
 
 export async function openCamera(): Promise<void> {
-  fireEvent.press(await screen.findByRole('tab', {name: 'Snap a sign'}));
+  fireEvent.press(await screen.findByRole(TAB_ROLE, {name: 'Snap a sign'}));
 }
 
 export async function photographSign(): Promise<void> {

@@ -10,6 +10,7 @@ import type {
 
 import type {MemoryDeviceOptions} from '../support/memoryDevice';
 import {createTestApp, renderApp, type TestApp} from '../support/renderApp';
+import {TAB_ROLE} from '../support/tabRole';
 
 interface MapScreenOptions {
   notices?: Notice[];
@@ -20,7 +21,7 @@ interface MapScreenOptions {
 }
 
 export async function openMapTab(): Promise<void> {
-  fireEvent.press(await screen.findByRole('tab', {name: 'Map'}));
+  fireEvent.press(await screen.findByRole(TAB_ROLE, {name: 'Map'}));
   await screen.findByTestId('map-view');
 }
 

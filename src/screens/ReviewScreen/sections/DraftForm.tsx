@@ -39,7 +39,6 @@ export default function DraftForm({draft}: {draft: Draft}): ReactElement {
 
   usePreventRemove(true, ({data}) => {
     if (store.get(draftsAtom).some(({id}) => id === draft.id)) {
-      Keyboard.dismiss();
       setHeldAction(data.action);
     } else {
       navigation.dispatch(data.action);
