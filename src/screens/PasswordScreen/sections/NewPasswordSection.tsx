@@ -87,7 +87,6 @@ export default function NewPasswordSection({
         </AppText>
         {isCurrentPasswordNeeded && (
           <View>
-            {' '}
             <PasswordField
               control={form.control}
               name="currentPassword"
@@ -95,7 +94,7 @@ export default function NewPasswordSection({
               autoComplete="current-password"
               enterKeyHint="next"
               onSubmitEditing={() => form.setFocus('password')}
-            />{' '}
+            />
             <Button
               variant="link"
               className="self-end px-0"
