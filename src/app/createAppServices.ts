@@ -1,17 +1,18 @@
 import type {QueryClient} from '@tanstack/react-query';
 import type {i18n as I18n} from 'i18next';
 
+import {endRevokedSessionAtom} from '@/account/deletionAtoms';
 import type {Adapters} from '@/adapters/types';
 import {createApiClient} from '@/api/createApiClient';
 import {createQueryClient} from '@/api/createQueryClient';
 import type {RequestOptions} from '@/api/sendRequest';
 import {type AppStore, createAppStore} from '@/atoms/createAppStore';
 import {languageAtom} from '@/atoms/preferences';
-import {endSessionAtom, sessionAtom} from '@/atoms/session';
+import {sessionAtom} from '@/atoms/session';
 import {createI18n} from '@/locales/createI18n';
 import {showToast} from '@/utils/showToast';
 
-export interface AppServices {
+interface AppServices {
   store: AppStore;
   queryClient: QueryClient;
   api: RequestOptions;
@@ -28,7 +29,7 @@ export function createAppServices(adapters: Adapters): AppServices {
     baseUrl: adapters.config.apiUrl,
     getToken: () => store.get(sessionAtom)?.token,
     onInvalidToken: () => {
-      void store.set(endSessionAtom);
+      void store.set(endRevokedSessionAtom);
       showToast(i18n.t('errors.api.invalidToken'));
     },
   });

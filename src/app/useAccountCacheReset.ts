@@ -2,6 +2,7 @@ import {useQueryClient} from '@tanstack/react-query';
 import {useStore} from 'jotai';
 import {useEffect} from 'react';
 
+import {isServerQuery} from '@/api/isServerQuery';
 import {userIdAtom} from '@/atoms/session';
 
 /** Replies depend on the account (own votes, blocks), so none may outlive it. */
@@ -15,8 +16,8 @@ export function useAccountCacheReset(): void {
       previousUserId = store.get(userIdAtom);
       // A guest's data is public, so it stays on screen during the refetch.
       void (wasGuest
-        ? queryClient.invalidateQueries()
-        : queryClient.resetQueries());
+        ? queryClient.invalidateQueries({predicate: isServerQuery})
+        : queryClient.resetQueries({predicate: isServerQuery}));
     });
   }, [queryClient, store]);
 }

@@ -7,6 +7,7 @@ export const MAX_SAVED_NOTICE_COUNT = 100;
 
 export interface SavedNotice {
   id: string;
+  posterId: string;
   /** Names the job after its notice has been removed. */
   title: string;
 }
@@ -19,4 +20,12 @@ export const savedNoticesAtom = createPersistedAtom<SavedNotice[]>(
 
 export const unsaveNoticeAtom = atom(null, (_get, set, noticeId: string) =>
   set(savedNoticesAtom, notices => notices.filter(({id}) => id !== noticeId)),
+);
+
+export const unsaveNoticesByPosterAtom = atom(
+  null,
+  (_get, set, posterId: string) =>
+    set(savedNoticesAtom, notices =>
+      notices.filter(notice => notice.posterId !== posterId),
+    ),
 );

@@ -1,11 +1,8 @@
-import {useQueryClient} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {hideLeaderboardName} from '@/account/hideLeaderboardName';
-import {useApi} from '@/api/ApiContext';
-import {blockUser, type PublicProfile} from '@/api/generated/api';
-import {purgeBlockedUser} from '@/realtime/purgeBlockedUser';
+import type {PublicProfile} from '@/api/generated/api';
+import {useBlockUser} from '@/hooks/useBlockUser';
 
 import MutationSheet from './MutationSheet';
 import type {SheetControlProps} from './Sheet';
@@ -21,8 +18,7 @@ export default function BlockUserSheet({
   ...sheetProps
 }: BlockUserSheetProps): ReactElement {
   const {t} = useTranslation();
-  const api = useApi();
-  const queryClient = useQueryClient();
+  const blockUser = useBlockUser(user.id);
   const name = user.displayName ?? t('common.unnamedUser');
   return (
     <MutationSheet
@@ -32,11 +28,7 @@ export default function BlockUserSheet({
       confirmLabel={t('reports.block.confirm')}
       successMessage={t('reports.block.done', {name})}
       isDestructive
-      onConfirm={async () => {
-        await blockUser(user.id, api);
-        hideLeaderboardName(queryClient, user.id);
-        purgeBlockedUser(queryClient, user.id);
-      }}
+      onConfirm={blockUser}
       onSuccess={onBlocked}
     />
   );

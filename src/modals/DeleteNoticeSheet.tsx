@@ -1,11 +1,7 @@
-import {useQueryClient} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useApi} from '@/api/ApiContext';
-import {deleteNotice} from '@/api/generated/api';
-import {removeNotice} from '@/realtime/noticeCache';
-import {invalidateServerQueries} from '@/realtime/updateQueries';
+import {useDeleteNotice} from '@/hooks/useDeleteNotice';
 
 import MutationSheet from './MutationSheet';
 import type {SheetControlProps} from './Sheet';
@@ -21,8 +17,7 @@ export default function DeleteNoticeSheet({
   ...sheetProps
 }: DeleteNoticeSheetProps): ReactElement {
   const {t} = useTranslation();
-  const api = useApi();
-  const queryClient = useQueryClient();
+  const deleteNotice = useDeleteNotice(noticeId);
   return (
     <MutationSheet
       {...sheetProps}
@@ -31,12 +26,7 @@ export default function DeleteNoticeSheet({
       confirmLabel={t('common.delete')}
       successMessage={t('profile.deleteSign.done')}
       isDestructive
-      onConfirm={async () => {
-        await deleteNotice(noticeId, api);
-        removeNotice(queryClient, noticeId);
-        // XP, notifications and the map change too.
-        invalidateServerQueries(queryClient);
-      }}
+      onConfirm={deleteNotice}
       onSuccess={onDeleted}
     />
   );

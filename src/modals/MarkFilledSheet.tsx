@@ -1,11 +1,7 @@
-import {useQueryClient} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useApi} from '@/api/ApiContext';
-import {markNoticeFilled} from '@/api/generated/api';
-import {storeNotice} from '@/realtime/noticeCache';
-import {invalidateServerQueries} from '@/realtime/updateQueries';
+import {useMarkNoticeFilled} from '@/hooks/useMarkNoticeFilled';
 
 import MutationSheet from './MutationSheet';
 import type {SheetControlProps} from './Sheet';
@@ -19,8 +15,7 @@ export default function MarkFilledSheet({
   ...sheetProps
 }: MarkFilledSheetProps): ReactElement {
   const {t} = useTranslation();
-  const api = useApi();
-  const queryClient = useQueryClient();
+  const markNoticeFilled = useMarkNoticeFilled(noticeId);
   return (
     <MutationSheet
       {...sheetProps}
@@ -28,11 +23,7 @@ export default function MarkFilledSheet({
       description={t('claims.markFilled.description')}
       confirmLabel={t('claims.markFilled.confirm')}
       successMessage={t('claims.markFilled.done')}
-      onConfirm={async () => {
-        storeNotice(queryClient, await markNoticeFilled(noticeId, api));
-        // The claim list and the map hold their own copies.
-        invalidateServerQueries(queryClient);
-      }}
+      onConfirm={markNoticeFilled}
     />
   );
 }

@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 import type {PersistedClient} from '@tanstack/react-query-persist-client';
 
+import {isServerQuery} from '@/api/isServerQuery';
 import {FEED_KEY, getNoticeKey, SEARCH_KEY} from '@/api/noticeKeys';
 import {takePages} from '@/api/paging';
 
@@ -15,11 +16,11 @@ const MAX_PAGE_COUNT = 3;
 type DehydratedQuery = DehydratedState['queries'][number];
 
 /** A query whose refetch failed offline still has data worth keeping. */
-export function shouldPersistQuery({queryKey, state}: Query): boolean {
+export function shouldPersistQuery(query: Query): boolean {
   return (
-    state.data !== undefined &&
-    queryKey[0] !== 'device' &&
-    !partialMatchKey(queryKey, SEARCH_KEY)
+    query.state.data !== undefined &&
+    isServerQuery(query) &&
+    !partialMatchKey(query.queryKey, SEARCH_KEY)
   );
 }
 

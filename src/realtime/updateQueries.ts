@@ -1,5 +1,7 @@
 import type {QueryClient, QueryKey} from '@tanstack/react-query';
 
+import {isServerQuery} from '@/api/isServerQuery';
+
 /**
  * Applies `update` to each cached query under `queryKey` without postponing
  * its next refetch. `update` must be idempotent: it runs again after a fetch
@@ -30,7 +32,5 @@ export function updateQueries<Data>(
 
 /** Refetches what is on screen and marks every other server reply stale. */
 export function invalidateServerQueries(queryClient: QueryClient): void {
-  void queryClient.invalidateQueries({
-    predicate: query => query.queryKey[0] !== 'device',
-  });
+  void queryClient.invalidateQueries({predicate: isServerQuery});
 }

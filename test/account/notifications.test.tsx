@@ -1,6 +1,9 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {createTestApp, renderApp} from '../support/renderApp';
+import type {Notification} from '@/api/generated/api';
+import {searchCities} from '@/utils/cities';
+
+import {createTestApp, renderApp, type TestApp} from '../support/renderApp';
 import {notice, openProfile, profile, renderSignedInApp} from './signedInApp';
 import {
   listRequestBodies,
@@ -40,6 +43,70 @@ describe('notification settings', () => {
     expect(listRequestBodies(app, 'patch', '/me')).toEqual([
       {homeLat: 52.23, homeLng: 21.01},
     ]);
+  });
+
+  test('the home origin can be a city', async () => {
+    const app = await renderSignedInApp();
+    await openNotificationSettings();
+    await pressButton('Choose a city');
+
+    await pressButton('Warszawa, Poland');
+
+    await screen.findByText('Your home area is saved.');
+    const {lat, lng} = searchCities('Warszawa')[0]!;
+    expect(listRequestBodies(app, 'patch', '/me')).toEqual([
+      {homeLat: lat, homeLng: lng},
+    ]);
+  });
+});
+
+describe('notification list', () => {
+  function buildNotification(noticeTitle: string): Notification {
+    return {
+      id: noticeTitle,
+      kind: 'nearbyNotice',
+      noticeId: notice.id,
+      noticeTitle,
+      actorName: null,
+      commentText: null,
+      rejectionReason: null,
+      isRead: false,
+      createdAt: notice.createdAt,
+    };
+  }
+
+  async function openTwoPageList(): Promise<TestApp> {
+    const app = await createTestApp({profile});
+    app.server.onGet('/notifications').reply(({params}) => {
+      const page =
+        (params as {cursor?: string}).cursor === 'next'
+          ? {items: [buildNotification('Second page')], nextCursor: null}
+          : {items: [buildNotification('First page')], nextCursor: 'next'};
+      return [200, {...page, unreadCount: 2}];
+    });
+    renderApp(app);
+    await pressButton('Notifications, 2 unread');
+    return app;
+  }
+
+  test('its end loads the next page', async () => {
+    await openTwoPageList();
+
+    fireEvent(await screen.findByText('First page'), 'endReached');
+
+    expect(await screen.findByText('Second page')).toBeOnTheScreen();
+  });
+
+  test('"Mark all as read" covers the pages that are not loaded', async () => {
+    const app = await openTwoPageList();
+
+    await pressButton('Mark all as read');
+
+    await waitFor(() =>
+      expect(listRequestBodies(app, 'post', '/notifications/read')).toEqual([
+        {},
+      ]),
+    );
   });
 });
 

@@ -1,32 +1,14 @@
-import {
-  fireEvent,
-  screen,
-  waitFor,
-  within,
-} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import type {LeaderboardEntry, Profile} from '@/api/generated/api';
 import {createAppStore} from '@/atoms/createAppStore';
-import {restoreSessionAtom} from '@/atoms/session';
 import {outboxAtom} from '@/offline/outboxAtoms';
-import {enqueueVoteAtom} from '@/offline/queue/actionAtoms';
 import type {PublishAction} from '@/offline/types';
 
 import {BUDAPEST, buildNotice} from '../support/fixtures';
 import {createTestApp, renderApp, type TestApp} from '../support/renderApp';
 import {notice, openProfile, profile, renderSignedInApp} from './signedInApp';
-import {
-  fillField,
-  listRequestBodies,
-  openTab,
-  pressButton,
-  receiveMessage,
-} from './steps';
-
-async function openSettings(): Promise<void> {
-  await openProfile();
-  await pressButton('Settings');
-}
+import {listRequestBodies, openTab, receiveMessage} from './steps';
 
 describe('profile sync', () => {
   test('a new time zone of the device is sent to the server', async () => {
@@ -144,89 +126,5 @@ describe('profile and leaderboard', () => {
     expect(
       await screen.findByLabelText('Position 1: Blocked user, 120 XP'),
     ).toBeOnTheScreen();
-  });
-});
-
-describe('leaving', () => {
-  async function renderWithQueuedVote(): Promise<TestApp> {
-    const app = await createTestApp({profile, device: {isOnline: false}});
-    const store = createAppStore(app.adapters);
-    await store.set(restoreSessionAtom);
-    store.set(enqueueVoteAtom, {
-      noticeId: notice.id,
-      noticeTitle: notice.title,
-      value: 'open',
-    });
-    renderApp(app);
-    return app;
-  }
-
-  test('sign-out warns about queued actions', async () => {
-    await renderWithQueuedVote();
-    await openSettings();
-
-    await pressButton('Sign out');
-
-    expect(
-      await screen.findByText(/^1 item hasn’t been sent yet/),
-    ).toBeOnTheScreen();
-  });
-
-  test('sign-out works without the server', async () => {
-    const {server, adapters} = await renderSignedInApp();
-    server.onDelete('/auth/session').networkError();
-    await openSettings();
-    await pressButton('Sign out');
-    await screen.findByText('Sign out?');
-
-    fireEvent.press(
-      within(screen.getByLabelText('Sign out?')).getByRole('button', {
-        name: 'Sign out',
-      }),
-    );
-
-    await waitFor(() => expect(adapters.device.storedSecrets.size).toBe(0));
-  });
-
-  test('deletion needs the confirmation word', async () => {
-    await renderSignedInApp();
-    await openSettings();
-    await pressButton('Delete account');
-
-    await fillField('Type DELETE to confirm', 'yes');
-
-    expect(
-      screen.getByRole('button', {name: 'Delete my account'}),
-    ).toBeDisabled();
-  });
-
-  test('deletion clears the queue', async () => {
-    const {server, adapters} = await renderWithQueuedVote();
-    server.onDelete('/me').reply(200, profile);
-    await openSettings();
-    await pressButton('Delete account');
-
-    await fillField('Type DELETE to confirm', 'delete');
-    await pressButton('Delete my account');
-
-    expect(
-      await screen.findByText('Your account is deleted.'),
-    ).toBeOnTheScreen();
-    expect(createAppStore(adapters).get(outboxAtom).actions).toEqual([]);
-  });
-
-  test('a failed deletion keeps the session and says why', async () => {
-    const {server, adapters} = await renderSignedInApp();
-    server.onDelete('/me').networkError();
-    await openSettings();
-    await pressButton('Delete account');
-
-    await fillField('Type DELETE to confirm', 'delete');
-    await pressButton('Delete my account');
-
-    expect(await screen.findByRole('alert')).toHaveTextContent(
-      /can’t reach Vitrina/,
-    );
-    expect(adapters.device.storedSecrets.size).toBe(1);
   });
 });

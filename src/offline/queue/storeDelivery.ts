@@ -4,6 +4,7 @@ import {getNoticeKey, MY_NOTICES_KEY} from '@/api/noticeKeys';
 import type {AppStore} from '@/atoms/createAppStore';
 import {storeComment} from '@/realtime/commentCache';
 import {storeNotice} from '@/realtime/noticeCache';
+import {invalidateServerQueries} from '@/realtime/updateQueries';
 
 import type {Delivery} from '../types';
 import {lastDeliveryAtom, publishedNoticeIdsAtom} from './activityAtoms';
@@ -34,11 +35,10 @@ export function storeDelivery(
       void queryClient.invalidateQueries({queryKey: MY_NOTICES_KEY});
       break;
   }
-  // A replay returns the original reply, which may be out of date.
+  // A replay returns the original reply, which may have put a closed or
+  // removed notice back into the feed.
   if (delivery.type === 'vote' && delivery.action.state.status !== 'waiting') {
-    void queryClient.invalidateQueries({
-      queryKey: getNoticeKey(delivery.action.noticeId),
-    });
+    invalidateServerQueries(queryClient);
   }
   store.set(lastDeliveryAtom, delivery);
 }

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useAtomValue, useSetAtom} from 'jotai';
+import {useAtomValue} from 'jotai';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -13,7 +13,6 @@ import {useTranslation} from 'react-i18next';
 
 import {useAdapters} from '@/adapters/AdaptersContext';
 import type {Notice} from '@/api/generated/api';
-import {unsaveNoticeAtom} from '@/atoms/savedNotices';
 import {userIdAtom} from '@/atoms/session';
 import IconButton from '@/components/IconButton';
 import {useRequireSignIn} from '@/hooks/useRequireSignIn';
@@ -32,7 +31,6 @@ export default function NoticeMenu({notice}: {notice: Notice}): ReactElement {
   const navigation = useNavigation();
   const {links} = useAdapters();
   const requireSignIn = useRequireSignIn();
-  const unsaveNotice = useSetAtom(unsaveNoticeAtom);
   const permissions = getNoticePermissions(notice, useAtomValue(userIdAtom));
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const noticeId = notice.id;
@@ -42,10 +40,7 @@ export default function NoticeMenu({notice}: {notice: Notice}): ReactElement {
     onClose: () => setOpenSheet(null),
   });
 
-  const leaveRemovedNotice = (): void => {
-    unsaveNotice(noticeId);
-    navigation.goBack();
-  };
+  const closeScreen = (): void => navigation.goBack();
 
   const items: (MenuItem | false)[] = [
     permissions.canShare && {
@@ -114,13 +109,13 @@ export default function NoticeMenu({notice}: {notice: Notice}): ReactElement {
       <BlockUserSheet
         {...getSheetProps('block')}
         user={notice.poster}
-        onBlocked={leaveRemovedNotice}
+        onBlocked={closeScreen}
       />
       <MarkFilledSheet {...getSheetProps('markFilled')} noticeId={noticeId} />
       <DeleteNoticeSheet
         {...getSheetProps('delete')}
         noticeId={noticeId}
-        onDeleted={leaveRemovedNotice}
+        onDeleted={closeScreen}
       />
     </>
   );

@@ -13,7 +13,7 @@ import IconButton from '@/components/IconButton';
 import {showToast} from '@/utils/showToast';
 
 export default function SaveButton({
-  notice: {id, title},
+  notice: {id, posterId, title},
 }: {
   notice: Notice;
 }): ReactElement {
@@ -27,7 +27,7 @@ export default function SaveButton({
       showToast(t('notice.saveLimit', {limit: MAX_SAVED_NOTICE_COUNT}));
       return;
     }
-    setSavedNotices([{id, title}, ...savedNotices]);
+    setSavedNotices([{id, posterId, title}, ...savedNotices]);
     showToast(t('notice.saved'));
   };
 

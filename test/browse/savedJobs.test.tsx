@@ -1,0 +1,52 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import type {Profile} from '@/api/generated/api';
+
+import {buildNotice, buildProfile} from '../support/fixtures';
+import {createTestApp, renderApp, type TestApp} from '../support/renderApp';
+import {findCard, pressControl, serveNotices} from './browseSteps';
+
+const barista = buildNotice();
+const driver = buildNotice({id: 'driver', title: 'Driver'});
+
+async function saveBarista(profile?: Profile): Promise<TestApp> {
+  const app = await createTestApp({profile});
+  serveNotices(app, [barista, driver]);
+  renderApp(app);
+  fireEvent.press(await findCard(barista.title));
+  await pressControl('Save this job');
+  await pressControl('Back');
+  return app;
+}
+
+test('a saved job shows its current status to a guest', async () => {
+  serveNotices(await saveBarista(), [{...barista, status: 'Filled'}]);
+
+  await pressControl('Saved jobs');
+
+  expect(await screen.findByText('Filled')).toBeOnTheScreen();
+});
+
+test('a saved job says when its notice was removed', async () => {
+  serveNotices(await saveBarista(), []);
+
+  await pressControl('Saved jobs');
+
+  expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+});
+
+test('blocking a poster from another notice removes their saved job', async () => {
+  const app = await saveBarista(buildProfile());
+  app.server.onPut(`/blocks/${barista.posterId}`).reply(() => {
+    serveNotices(app, []);
+    return [204];
+  });
+  fireEvent.press(await findCard(driver.title));
+  await pressControl('More options');
+  await pressControl('Block poster');
+  await pressControl('Block');
+
+  await pressControl('Saved jobs');
+
+  expect(await screen.findByText('Nothing saved yet')).toBeOnTheScreen();
+});
