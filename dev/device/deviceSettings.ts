@@ -40,7 +40,7 @@ export type DeviceEvent =
   | {type: 'crashReport'; message: string};
 
 /** Scripts control the simulated phone through `window.simulatedDevice`. */
-export interface SimulatedDeviceHandle {
+interface SimulatedDeviceHandle {
   updateSettings(patch: DeviceSettingsPatch): void;
   setCameraFile(file: File): Promise<void>;
   /** Delivers a link to the running app, as a tap in another app does. */

@@ -2,7 +2,7 @@ import {atom} from 'jotai';
 
 import type {LocalNotification} from '@/adapters/types';
 
-export interface NotificationBannerState {
+interface NotificationBannerState {
   notification: LocalNotification;
   onPress: () => void;
 }

@@ -43,7 +43,7 @@ export function getSampleSignPath(
 }
 
 /** Signs in through the API with a mailed code; a new address creates the account. */
-export async function signInUser(
+async function signInUser(
   server: TestServer,
   email: string,
 ): Promise<TestUser> {

@@ -5,11 +5,7 @@ import type {Adapters} from '@/adapters/types';
 
 import {adaptersAtom} from './adapters';
 
-export type PersistedAtom<Value> = WritableAtom<
-  Value,
-  [SetStateAction<Value>],
-  void
->;
+type PersistedAtom<Value> = WritableAtom<Value, [SetStateAction<Value>], void>;
 
 /** An atom that is read from storage on first use and written on every change. */
 export function createPersistedAtom<Value>(

@@ -1,3 +1,5 @@
+import {atom} from 'jotai';
+
 import type {Category} from '@/api/generated/api';
 
 import {createPersistedAtom} from './createPersistedAtom';
@@ -23,4 +25,15 @@ export const DEFAULT_FILTERS: Filters = {
 export const filtersAtom = createPersistedAtom<Filters>(
   'filters',
   () => DEFAULT_FILTERS,
+);
+
+/** Whether a date or a category is selected. These apply to the map too. */
+export const hasContentFiltersAtom = atom(get => {
+  const {maxAgeHours, categories} = get(filtersAtom);
+  return maxAgeHours !== null || categories.length > 0;
+});
+
+/** Keeps the radius. */
+export const clearContentFiltersAtom = atom(null, (_get, set) =>
+  set(filtersAtom, ({radiusKm}) => ({...DEFAULT_FILTERS, radiusKm})),
 );

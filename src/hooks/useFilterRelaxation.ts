@@ -1,7 +1,12 @@
-import {useAtom} from 'jotai';
+import {useAtom, useAtomValue, useSetAtom} from 'jotai';
 import {useTranslation} from 'react-i18next';
 
-import {DEFAULT_FILTERS, filtersAtom, MAX_RADIUS_KM} from '@/atoms/filters';
+import {
+  clearContentFiltersAtom,
+  filtersAtom,
+  hasContentFiltersAtom,
+  MAX_RADIUS_KM,
+} from '@/atoms/filters';
 import type {ButtonProps} from '@/components/Button';
 
 import {useFormatters} from './useFormatters';
@@ -20,18 +25,18 @@ export function useFilterRelaxation(): FilterRelaxation {
   const {t} = useTranslation();
   const {formatRadius} = useFormatters();
   const [filters, setFilters] = useAtom(filtersAtom);
-  const {radiusKm, maxAgeHours, categories} = filters;
+  const hasContentFilters = useAtomValue(hasContentFiltersAtom);
+  const clearContentFilters = useSetAtom(clearContentFiltersAtom);
   const clearAction = {
     label: t('feed.clearFilters'),
-    onPress: () => setFilters({...DEFAULT_FILTERS, radiusKm}),
+    onPress: clearContentFilters,
   };
   const widenAction = {
     label: t('feed.widen', {radius: formatRadius(MAX_RADIUS_KM)}),
     onPress: () => setFilters({...filters, radiusKm: MAX_RADIUS_KM}),
   };
   return {
-    clearAction:
-      maxAgeHours !== null || categories.length > 0 ? clearAction : undefined,
-    widenAction: radiusKm < MAX_RADIUS_KM ? widenAction : undefined,
+    clearAction: hasContentFilters ? clearAction : undefined,
+    widenAction: filters.radiusKm < MAX_RADIUS_KM ? widenAction : undefined,
   };
 }

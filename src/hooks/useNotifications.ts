@@ -11,7 +11,7 @@ import {listNotifications, type NotificationList} from '@/api/generated/api';
 import {cursorPaging} from '@/api/paging';
 import {userIdAtom} from '@/atoms/session';
 
-export type NotificationPages = InfiniteData<NotificationList>;
+type NotificationPages = InfiniteData<NotificationList>;
 
 /** Has no data for a guest. */
 export function useNotifications(): UseInfiniteQueryResult<NotificationPages> {

@@ -4,7 +4,7 @@ import {useCallback} from 'react';
 import {useAdapters} from '@/adapters/AdaptersContext';
 import type {PermissionName, PermissionStatus} from '@/adapters/types';
 
-interface Permission {
+export interface Permission {
   /** Undefined until the first check has finished. */
   status: PermissionStatus | undefined;
   request: () => Promise<PermissionStatus>;

@@ -9,11 +9,14 @@ import type {SheetControlProps} from './Sheet';
 
 interface PermissionSheetProps extends SheetControlProps {
   name: PermissionName;
+  /** Replaces the general explanation. */
+  description?: string;
 }
 
 /** Explains a blocked permission and leads to the system settings. */
 export default function PermissionSheet({
   name,
+  description,
   ...sheetProps
 }: PermissionSheetProps): ReactElement {
   const {t} = useTranslation();
@@ -22,7 +25,7 @@ export default function PermissionSheet({
     <ConfirmSheet
       {...sheetProps}
       title={t(`common.permission.${name}.title`)}
-      description={t(`common.permission.${name}.description`)}
+      description={description ?? t(`common.permission.${name}.description`)}
       confirmLabel={t('common.permission.openSettings')}
       cancelLabel={t('common.notNow')}
       onConfirm={() => {

@@ -16,7 +16,7 @@ export interface Failure {
   fieldErrors: ErrorBodyFieldErrors;
 }
 
-export type ActionState =
+type ActionState =
   /** The server has not applied the action. */
   | {status: 'waiting'}
   /** A request was started and has no definite answer, so it may have been applied. */
@@ -81,7 +81,7 @@ export type Delivery =
   | {type: 'comment'; action: CommentAction; result: Comment}
   | {type: 'publish'; action: PublishAction; result: Notice};
 
-export type Recognition =
+type Recognition =
   | {status: 'pending'}
   /** `position` decided the country of the recognised phone numbers. */
   | {status: 'done'; position: Coordinates | null; hasText: boolean}

@@ -1,19 +1,13 @@
 import type {Unsubscribe} from '@/adapters/types';
 import type {ServerMessage, SubscribeMessage} from '@/api/generated/api';
+import {getBackoffMs} from '@/utils/getBackoffMs';
 
-const MIN_BACKOFF_MS = 1000;
-const MAX_BACKOFF_MS = 30_000;
+const BACKOFF_RANGE = {firstMs: 1_000, maxMs: 30_000};
 const SUBSCRIBE_TIMEOUT_MS = 15_000;
 /** Two missed heartbeats, which the server sends every 30 seconds. */
 const HEARTBEAT_TIMEOUT_MS = 70_000;
 
 type MessageListener = (message: ServerMessage) => void;
-
-/** The jitter spreads the reconnections that follow a server restart. */
-function getBackoffMs(failureCount: number): number {
-  const limitMs = Math.min(MAX_BACKOFF_MS, MIN_BACKOFF_MS * 2 ** failureCount);
-  return (limitMs * (1 + Math.random())) / 2;
-}
 
 function parseMessage(data: unknown): ServerMessage | null {
   try {
@@ -82,7 +76,10 @@ export class RealtimeClient {
 
   private scheduleReconnect(): void {
     this.stop();
-    this.setTimer(() => this.connect(), getBackoffMs(this.failureCount));
+    this.setTimer(
+      () => this.connect(),
+      getBackoffMs(this.failureCount, BACKOFF_RANGE),
+    );
     this.failureCount += 1;
   }
 

@@ -1,6 +1,6 @@
 import type {Notice, VoteValue} from '@/api/generated/api';
 
-export interface NoticePermissions {
+interface NoticePermissions {
   canShare: boolean;
   canReport: boolean;
   canClaim: boolean;
@@ -9,7 +9,7 @@ export interface NoticePermissions {
   canDelete: boolean;
 }
 
-/** Only its poster can open a notice in any other status. */
+/** Only its poster and its claim owner can open a notice in any other status. */
 export function isPublic({status}: Notice): boolean {
   return status === 'Active' || status === 'Filled' || status === 'Expired';
 }

@@ -14,7 +14,7 @@ import type {
   MapViewProps,
 } from '@/adapters/mapTypes';
 
-export interface MemoryMapAdapter extends MapAdapter {
+interface MemoryMapAdapter extends MapAdapter {
   /** The style layers that have features at the centre of the view. */
   renderedLayerIds: string[];
   hiddenSourceIds: Set<string>;

@@ -9,7 +9,7 @@ import {
  * `masked`: a street tile covers the overview with its `coverage` polygon.
  * `unmasked`: a street tile without one is drawn over the overview.
  */
-export type StreetCoverage = 'masked' | 'unmasked' | 'none';
+type StreetCoverage = 'masked' | 'unmasked' | 'none';
 
 const CONTENT_RADIUS_POINTS = 100;
 

@@ -6,6 +6,7 @@ import type {RequestOptions} from '@/api/sendRequest';
 import {adaptersAtom} from '@/atoms/adapters';
 import type {AppStore} from '@/atoms/createAppStore';
 import {type Session, sessionAtom, userIdAtom} from '@/atoms/session';
+import {getBackoffMs} from '@/utils/getBackoffMs';
 
 import {queuedActionsAtom} from '../outboxAtoms';
 import type {Delivery, PublishAction, QueuedAction} from '../types';
@@ -15,24 +16,13 @@ import {createFailure, isPending} from './actionRules';
 import {queueActivityAtom} from './activityAtoms';
 
 const UNAUTHORIZED = 401;
-const FIRST_BACKOFF_MS = 2_000;
-const MAX_BACKOFF_MS = 60_000;
+const BACKOFF_RANGE = {firstMs: 2_000, maxMs: 60_000};
 
-export interface QueueListeners {
+interface QueueListeners {
   /** Runs before the action leaves the queue, and only for the signed-in account. */
   onDelivery: (delivery: Delivery) => void;
   /** An action of the signed-in account was refused or is a duplicate. */
   onInputNeeded: (action: QueuedAction) => void;
-}
-
-function getBackoffMs(failureCount: number, error: ApiError): number {
-  const ceilingMs = Math.min(
-    FIRST_BACKOFF_MS * 2 ** failureCount,
-    MAX_BACKOFF_MS,
-  );
-  // Jitter keeps clients from returning together after an outage.
-  const jitteredMs = ceilingMs * (0.5 + Math.random() / 2);
-  return Math.max(jitteredMs, (error.retryAfterSeconds ?? 0) * 1000);
 }
 
 /** Sends the signed-in account's pending actions one at a time, oldest first. */
@@ -141,7 +131,10 @@ export class QueueRunner {
       this.rejectedSession = session;
       return null;
     } else if (isTransientError(error) || hasErrorCode(error, 'rateLimited')) {
-      return getBackoffMs(this.failureCount++, error);
+      return Math.max(
+        getBackoffMs(this.failureCount++, BACKOFF_RANGE),
+        (error.retryAfterSeconds ?? 0) * 1000,
+      );
     }
     this.awaitInput({
       ...action,

@@ -2,7 +2,7 @@ import {atom} from 'jotai';
 
 import type {Delivery} from '../types';
 
-export type QueueActivity =
+type QueueActivity =
   | {status: 'idle'}
   /** `progress` is the uploaded fraction, from 0 to 1. */
   | {status: 'sending'; actionId: string; progress: number}

@@ -1,8 +1,6 @@
 import {useEffect, useRef} from 'react';
 
-import {usePermission} from '@/hooks/usePermission';
-
-type Permission = ReturnType<typeof usePermission>;
+import {type Permission, usePermission} from '@/hooks/usePermission';
 
 /** Asks once for the camera and then for the location, when the tab first opens. */
 export function useCapturePermissions(isFocused: boolean): {

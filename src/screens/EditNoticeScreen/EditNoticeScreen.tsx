@@ -12,6 +12,7 @@ import ScreenHeader from '@/components/ScreenHeader';
 import ScreenLayout from '@/components/ScreenLayout';
 import {useNotice} from '@/hooks/useNotice';
 import type {ScreenProps} from '@/navigation/types';
+import {getNoticePermissions} from '@/utils/noticeRules';
 
 import EditForm from './sections/EditForm';
 
@@ -24,7 +25,7 @@ export default function EditNoticeScreen({
   const {data: notice, error, refetch} = useNotice(route.params.noticeId);
 
   function renderContent(): ReactElement {
-    if (notice && (notice.claimOwnerId ?? notice.posterId) === userId) {
+    if (notice && getNoticePermissions(notice, userId).canEdit) {
       return <EditForm notice={notice} />;
     }
     if (notice === undefined && error === null) {

@@ -1,5 +1,3 @@
-import dayjs from 'dayjs';
-
 import type {
   GetMapContentParams,
   MapContent,
@@ -8,17 +6,12 @@ import type {
   VoteChangedMessage,
 } from '@/api/generated/api';
 import type {NoticeMessage} from '@/realtime/applyNoticeMessages';
+import {matchesContentFilters} from '@/utils/matchesContentFilters';
 
 import {containsPoint} from './mapArea';
 
 function matchesParams(notice: Notice, params: GetMapContentParams): boolean {
-  const {categories = [], maxAgeHours = Infinity} = params;
-  return (
-    notice.status === 'Active' &&
-    containsPoint(params, notice) &&
-    (categories.length === 0 || categories.includes(notice.category)) &&
-    dayjs().diff(notice.createdAt, 'hour', true) <= maxAgeHours
-  );
+  return matchesContentFilters(notice, params) && containsPoint(params, notice);
 }
 
 function createPin(notice: Notice): MapPin {

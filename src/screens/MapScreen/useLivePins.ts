@@ -4,6 +4,7 @@ import {useMemo} from 'react';
 
 import type {GetMapContentParams, MapContent} from '@/api/generated/api';
 import {MAP_CONTENT_KEY} from '@/hooks/useMapContent';
+import {updateQueries} from '@/realtime/updateQueries';
 import {useNoticeMessages} from '@/realtime/useNoticeMessages';
 import {useRealtimeBounds} from '@/realtime/useRealtimeBounds';
 
@@ -25,14 +26,11 @@ export function useLivePins(params: GetMapContentParams | null): void {
 
   useNoticeMessages(messages => {
     if (params) {
-      queryClient.setQueryData<MapContent>(
-        MAP_CONTENT_KEY,
-        content =>
-          content &&
-          messages.reduce(
-            (updated, message) => updateMapPins(updated, message, params),
-            content,
-          ),
+      updateQueries<MapContent>(queryClient, MAP_CONTENT_KEY, content =>
+        messages.reduce(
+          (updated, message) => updateMapPins(updated, message, params),
+          content,
+        ),
       );
     }
   });

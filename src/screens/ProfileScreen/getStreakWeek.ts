@@ -4,7 +4,7 @@ import type {Profile} from '@/api/generated/api';
 
 const DAYS_PER_WEEK = 7;
 
-export interface StreakDay {
+interface StreakDay {
   isInStreak: boolean;
   isToday: boolean;
 }

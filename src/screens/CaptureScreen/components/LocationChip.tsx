@@ -4,13 +4,12 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {useAdapters} from '@/adapters/AdaptersContext';
 import type {PositionFix} from '@/adapters/types';
 import AppText from '@/components/AppText';
 import Touchable from '@/components/Touchable';
 import {color} from '@/constant/theme';
-import type {usePermission} from '@/hooks/usePermission';
-import ConfirmSheet from '@/modals/ConfirmSheet';
+import type {Permission} from '@/hooks/usePermission';
+import PermissionSheet from '@/modals/PermissionSheet';
 
 import {convertFix} from '../photoPosition';
 
@@ -24,7 +23,7 @@ const appearances = {
 };
 
 interface LocationChipProps {
-  permission: ReturnType<typeof usePermission>;
+  permission: Permission;
   fix: PositionFix | undefined;
   hasFailed: boolean;
 }
@@ -47,7 +46,6 @@ function getLocationStatus({
 
 export default function LocationChip(props: LocationChipProps): ReactElement {
   const {t} = useTranslation();
-  const {permissions} = useAdapters();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const {permission} = props;
   const status = getLocationStatus(props);
@@ -79,17 +77,11 @@ export default function LocationChip(props: LocationChipProps): ReactElement {
         }>
         {chip}
       </Touchable>
-      <ConfirmSheet
+      <PermissionSheet
+        name="location"
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
-        title={t('common.permission.location.title')}
         description={t('capture.location.blockedDescription')}
-        confirmLabel={t('common.permission.openSettings')}
-        cancelLabel={t('common.notNow')}
-        onConfirm={() => {
-          setIsSheetVisible(false);
-          void permissions.openSettings();
-        }}
       />
     </>
   );

@@ -1,13 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {type ReactElement, useEffect, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {useAdapters} from '@/adapters/AdaptersContext';
-import {useApi} from '@/api/ApiContext';
-import {type Notice, updateNotice} from '@/api/generated/api';
+import type {Notice} from '@/api/generated/api';
 import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import {showSubmitError} from '@/components/form/showSubmitError';
@@ -16,18 +13,18 @@ import NoticeForm from '@/components/noticeForm/NoticeForm';
 import {useNoticeForm} from '@/components/noticeForm/useNoticeForm';
 import DiscardChangesSheet from '@/modals/DiscardChangesSheet';
 import {listChangedFields} from '@/offline/drafts/draftRules';
-import type {ValidNoticeValues} from '@/offline/types';
-import {storeNotice} from '@/realtime/noticeCache';
-import {showToast} from '@/utils/showToast';
 
+import {useUpdateNotice} from '../hooks/useUpdateNotice';
 import {createNoticeUpdate, getNoticeValues} from '../noticeUpdate';
 
 export default function EditForm({notice}: {notice: Notice}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const api = useApi();
-  const queryClient = useQueryClient();
-  const {locale} = useAdapters();
+  const {
+    mutate: updateNotice,
+    isPending,
+    isSuccess,
+  } = useUpdateNotice(notice.id);
   const [initialValues] = useState(() => getNoticeValues(notice));
   const form = useNoticeForm(initialValues);
   const changedFields = useWatch({
@@ -35,22 +32,11 @@ export default function EditForm({notice}: {notice: Notice}): ReactElement {
     compute: values => listChangedFields(initialValues, values),
   });
 
-  const {mutate, isPending, isSuccess} = useMutation({
-    mutationFn: (values: ValidNoticeValues) =>
-      updateNotice(
-        notice.id,
-        {
-          ...createNoticeUpdate(initialValues, values),
-          region: locale.getRegion(),
-        },
-        api,
-      ),
-    onSuccess: updated => {
-      storeNotice(queryClient, updated);
-      showToast(t('review.edit.saved'));
-    },
-    onError: error => showSubmitError(t, form, error),
-  });
+  const submitForm = form.handleSubmit(values =>
+    updateNotice(createNoticeUpdate(initialValues, values), {
+      onError: error => showSubmitError(t, form, error),
+    }),
+  );
 
   // Leaving waits for the render that lifts the discard guard.
   useEffect(() => {
@@ -101,7 +87,7 @@ export default function EditForm({notice}: {notice: Notice}): ReactElement {
             <Button
               label={t('common.save')}
               isLoading={isPending}
-              onPress={() => void form.handleSubmit(values => mutate(values))()}
+              onPress={() => void submitForm()}
             />
           </>
         }

@@ -6,7 +6,7 @@ import AppText from '@/components/AppText';
 import Touchable from '@/components/Touchable';
 import {color} from '@/constant/theme';
 
-export interface MarkerRowProps {
+interface MarkerRowProps {
   icon: LucideIcon;
   iconBackgroundColor: string;
   title: string;

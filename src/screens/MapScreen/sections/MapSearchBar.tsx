@@ -1,18 +1,18 @@
+import {useAtomValue} from 'jotai';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {hasContentFiltersAtom} from '@/atoms/filters';
 import IconButton from '@/components/IconButton';
 import SearchButton from '@/components/SearchButton';
 import {floatingShadow} from '@/constant/theme';
 import FilterSheet from '@/modals/FilterSheet';
 
-import {useHasMapFilters} from '../useHasMapFilters';
-
 export default function MapSearchBar(): ReactElement {
   const {t} = useTranslation();
-  const hasFilters = useHasMapFilters();
+  const hasFilters = useAtomValue(hasContentFiltersAtom);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <View

@@ -1,4 +1,4 @@
-import {useSetAtom} from 'jotai';
+import {useAtomValue, useSetAtom} from 'jotai';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -6,12 +6,11 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {getErrorMessage} from '@/api/errors';
-import {DEFAULT_FILTERS, filtersAtom} from '@/atoms/filters';
+import {clearContentFiltersAtom, hasContentFiltersAtom} from '@/atoms/filters';
 import {useIsOnline} from '@/hooks/useIsOnline';
 
 import MapMessage from '../components/MapMessage';
 import SearchAreaButton from '../components/SearchAreaButton';
-import {useHasMapFilters} from '../useHasMapFilters';
 
 interface MapStatusProps {
   visibleNoticeCount: number;
@@ -36,8 +35,8 @@ export default function MapStatus({
 }: MapStatusProps): ReactElement | null {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
-  const hasFilters = useHasMapFilters();
-  const setFilters = useSetAtom(filtersAtom);
+  const hasFilters = useAtomValue(hasContentFiltersAtom);
+  const clearFilters = useSetAtom(clearContentFiltersAtom);
   const isEmpty = visibleNoticeCount === 0;
 
   if (!isOnline) {
@@ -62,8 +61,6 @@ export default function MapStatus({
     return null;
   }
   if (hasFilters) {
-    const clearFilters = (): void =>
-      setFilters(({radiusKm}) => ({...DEFAULT_FILTERS, radiusKm}));
     return (
       <MapMessage
         icon={SearchX}

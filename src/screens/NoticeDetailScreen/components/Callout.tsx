@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import AppText from '@/components/AppText';
 import {color, type ColorName} from '@/constant/theme';
 
-export interface CalloutProps {
+interface CalloutProps {
   icon: LucideIcon;
   background: ColorName;
   title?: string;

@@ -16,7 +16,7 @@ const icons: Record<ContactMethod, LucideIcon> = {
   email: Mail,
 };
 
-export interface ContactAction {
+interface ContactAction {
   method: ContactMethod;
   /** The number or address, formatted for display. */
   contact: string;

@@ -11,12 +11,11 @@ import AppText from '@/components/AppText';
 import Badge from '@/components/Badge';
 import Button from '@/components/Button';
 import VoteCounts from '@/components/notice/VoteCounts';
+import {CONFIRM_XP} from '@/constant/xp';
 import {useFormatters} from '@/hooks/useFormatters';
 
 import QueuedActionStatus from '../components/QueuedActionStatus';
 import {useVote} from '../hooks/useVote';
-
-const CONFIRM_XP = 2;
 
 const choices = {
   open: {icon: CircleCheck, selectedVariant: 'open', countKey: 'openVotes'},

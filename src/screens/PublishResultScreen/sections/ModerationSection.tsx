@@ -2,19 +2,16 @@ import {useNavigation} from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import X from 'lucide-react-native/icons/x';
-import {type ReactElement, useEffect} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import Badge from '@/components/Badge';
 import Button from '@/components/Button';
 import {SHARE_XP} from '@/constant/xp';
-import {useIsForeground} from '@/hooks/useIsForeground';
-import {useNotice} from '@/hooks/useNotice';
 
 import ExitButtons from '../components/ExitButtons';
 import ResultLayout from '../components/ResultLayout';
-
-const POLL_INTERVAL_MS = 3_000;
+import {useModeratedNotice} from '../hooks/useModeratedNotice';
 
 export default function ModerationSection({
   noticeId,
@@ -23,22 +20,7 @@ export default function ModerationSection({
 }): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const isForeground = useIsForeground();
-  const {data: notice, refetch} = useNotice(noticeId);
-  const isChecking =
-    notice?.status === 'Pending' && !notice.isAwaitingModerator;
-
-  // The result normally arrives as a live event; this covers a dropped socket.
-  useEffect(() => {
-    if (!isChecking || !isForeground) {
-      return undefined;
-    }
-    const interval = setInterval(
-      () => void refetch({cancelRefetch: false}),
-      POLL_INTERVAL_MS,
-    );
-    return () => clearInterval(interval);
-  }, [isChecking, isForeground, refetch]);
+  const {notice, isChecking} = useModeratedNotice(noticeId);
 
   const layoutProps = {
     photoUri: notice?.thumbUrl ?? null,

@@ -1,18 +1,17 @@
-import {useQuery} from '@tanstack/react-query';
 import {useSetAtom} from 'jotai';
 import BookmarkX from 'lucide-react-native/icons/bookmark-x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {useApi} from '@/api/ApiContext';
 import {type SavedNotice, unsaveNoticeAtom} from '@/atoms/savedNotices';
 import AppText from '@/components/AppText';
 import Badge from '@/components/Badge';
 import IconButton from '@/components/IconButton';
 import ListSkeleton from '@/components/ListSkeleton';
 import NoticeCard from '@/components/notice/NoticeCard';
-import {getNoticeQueryOptions} from '@/hooks/useNotice';
+
+import {useCachedNotice} from '../hooks/useCachedNotice';
 
 interface SavedRowProps {
   savedNotice: SavedNotice;
@@ -24,12 +23,8 @@ export default function SavedRow({
   isSyncing,
 }: SavedRowProps): ReactElement {
   const {t} = useTranslation();
-  const api = useApi();
   const unsaveNotice = useSetAtom(unsaveNoticeAtom);
-  const {data: notice} = useQuery({
-    ...getNoticeQueryOptions(api, id),
-    enabled: false,
-  });
+  const notice = useCachedNotice(id);
 
   if (notice) {
     return <NoticeCard notice={notice} />;
