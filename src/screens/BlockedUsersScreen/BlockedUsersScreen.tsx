@@ -9,7 +9,7 @@ import ScreenHeader from '@/components/ScreenHeader';
 import ScreenLayout from '@/components/ScreenLayout';
 
 import BlockedUserRow from './components/BlockedUserRow';
-import {useBlocks} from './useBlocks';
+import {useBlocks} from './hooks/useBlocks';
 
 export default function BlockedUsersScreen(): ReactElement {
   const {t} = useTranslation();

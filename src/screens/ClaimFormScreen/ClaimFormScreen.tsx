@@ -17,8 +17,8 @@ import type {ScreenProps} from '@/navigation/types';
 import {showToast} from '@/utils/showToast';
 
 import {claimFormSchema, type ClaimValues} from './claimFormSchema';
+import {useCreateClaim} from './hooks/useCreateClaim';
 import ClaimFieldsSection from './sections/ClaimFieldsSection';
-import {useCreateClaim} from './useCreateClaim';
 
 export default function ClaimFormScreen({
   navigation,

@@ -14,8 +14,8 @@ import ScreenHeader from '@/components/ScreenHeader';
 import ScreenLayout from '@/components/ScreenLayout';
 import {color} from '@/constant/theme';
 
+import {useDeleteAccount} from './hooks/useDeleteAccount';
 import {matchesConfirmationWord} from './matchesConfirmationWord';
-import {useDeleteAccount} from './useDeleteAccount';
 
 const CONSEQUENCES = [
   {name: 'content', Icon: ImageOff},

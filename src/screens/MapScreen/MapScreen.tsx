@@ -9,6 +9,9 @@ import MapFootnote from '@/components/maps/MapFootnote';
 import ScreenLayout from '@/components/ScreenLayout';
 import {type MapMarkers, useMapContent} from '@/hooks/useMapContent';
 
+import {useLivePins} from './hooks/useLivePins';
+import {useMapNavigation} from './hooks/useMapNavigation';
+import {usePinSelection} from './hooks/usePinSelection';
 import {
   countNotices,
   createMapParams,
@@ -21,9 +24,6 @@ import MarkerListButton from './sections/MarkerListButton';
 import MyLocationButton from './sections/MyLocationButton';
 import NoticeMap from './sections/NoticeMap';
 import PinPreview from './sections/PinPreview';
-import {useLivePins} from './useLivePins';
-import {useMapNavigation} from './useMapNavigation';
-import {usePinSelection} from './usePinSelection';
 
 const NO_MARKERS: MapMarkers = {pins: [], clusters: []};
 const ZOOM_OUT_STEP = 2;

@@ -10,7 +10,7 @@ import ScreenLayout from '@/components/ScreenLayout';
 import type {ScreenProps} from '@/navigation/types';
 
 import ClaimCard from './components/ClaimCard';
-import {useMyClaims} from './useMyClaims';
+import {useMyClaims} from './hooks/useMyClaims';
 
 export default function MyClaimsScreen({
   navigation,

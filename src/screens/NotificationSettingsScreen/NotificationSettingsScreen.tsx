@@ -10,8 +10,8 @@ import ScreenHeader from '@/components/ScreenHeader';
 import ScreenLayout from '@/components/ScreenLayout';
 import {useBackButton} from '@/hooks/useBackButton';
 
+import {useSaveHome} from './hooks/useSaveHome';
 import HomeSection from './sections/HomeSection';
-import {useSaveHome} from './useSaveHome';
 
 export default function NotificationSettingsScreen(): ReactElement {
   const {t} = useTranslation();

@@ -18,7 +18,7 @@ import type {ScreenProps} from '@/navigation/types';
 
 import NotificationRow from './components/NotificationRow';
 import UnreadBar from './components/UnreadBar';
-import {useMarkNotificationsRead} from './useMarkNotificationsRead';
+import {useMarkNotificationsRead} from './hooks/useMarkNotificationsRead';
 
 export default function NotificationsScreen({
   navigation,

@@ -18,7 +18,7 @@ import type {ScreenProps} from '@/navigation/types';
 import {showToast} from '@/utils/showToast';
 
 import ReasonPicker from './components/ReasonPicker';
-import {useCreateReport} from './useCreateReport';
+import {useCreateReport} from './hooks/useCreateReport';
 
 const reportFormSchema = createReportBody
   .pick({reason: true, note: true})

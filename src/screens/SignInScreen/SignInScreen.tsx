@@ -10,9 +10,9 @@ import {useBackButton} from '@/hooks/useBackButton';
 import type {SentCode} from '@/hooks/useEmailCode';
 import {type Credentials, useSignIn} from '@/hooks/useSignIn';
 
+import {useReturnAfterSignIn} from './hooks/useReturnAfterSignIn';
 import EmailSection from './sections/EmailSection';
 import PasswordSection from './sections/PasswordSection';
-import {useReturnAfterSignIn} from './useReturnAfterSignIn';
 
 type SignInStep =
   | {name: 'email' | 'password'; email: string}

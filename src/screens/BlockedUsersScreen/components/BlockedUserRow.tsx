@@ -7,7 +7,7 @@ import AppText from '@/components/AppText';
 import Avatar from '@/components/Avatar';
 import Button from '@/components/Button';
 
-import {useUnblockUser} from '../useUnblockUser';
+import {useUnblockUser} from '../hooks/useUnblockUser';
 
 export default function BlockedUserRow({block}: {block: Block}): ReactElement {
   const {t} = useTranslation();

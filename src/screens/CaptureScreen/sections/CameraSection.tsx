@@ -16,9 +16,9 @@ import CameraMessage from '../components/CameraMessage';
 import FrameGuide from '../components/FrameGuide';
 import LocationChip from '../components/LocationChip';
 import ShutterButton from '../components/ShutterButton';
-import {useCapturePermissions} from '../useCapturePermissions';
-import {useDraftCapture} from '../useDraftCapture';
-import {usePositionFix} from '../usePositionFix';
+import {useCapturePermissions} from '../hooks/useCapturePermissions';
+import {useDraftCapture} from '../hooks/useDraftCapture';
+import {usePositionFix} from '../hooks/usePositionFix';
 
 export default function CameraSection({
   isFocused,

@@ -9,7 +9,7 @@ import BlockUserSheet from '@/modals/BlockUserSheet';
 import MenuSheet from '@/modals/MenuSheet';
 import type {SheetControlProps} from '@/modals/Sheet';
 
-import {useEntryView} from '../useEntryView';
+import {useEntryView} from '../hooks/useEntryView';
 
 interface EntryMenuProps extends SheetControlProps {
   entry: LeaderboardEntry;

@@ -7,7 +7,7 @@ import Avatar from '@/components/Avatar';
 import Touchable from '@/components/Touchable';
 import {mergeClassNames} from '@/utils/mergeClassNames';
 
-import {type EntryProps, useEntryView} from '../useEntryView';
+import {type EntryProps, useEntryView} from '../hooks/useEntryView';
 
 export default function EntryRow({
   entry,

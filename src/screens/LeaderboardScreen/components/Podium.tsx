@@ -5,7 +5,7 @@ import type {LeaderboardEntry} from '@/api/generated/api';
 import AppText from '@/components/AppText';
 import {mergeClassNames} from '@/utils/mergeClassNames';
 
-import type {EntryProps} from '../useEntryView';
+import type {EntryProps} from '../hooks/useEntryView';
 import PodiumEntry from './PodiumEntry';
 
 /** From left to right. */

@@ -6,7 +6,7 @@ import Avatar from '@/components/Avatar';
 import Touchable from '@/components/Touchable';
 import {color} from '@/constant/theme';
 
-import {type EntryProps, useEntryView} from '../useEntryView';
+import {type EntryProps, useEntryView} from '../hooks/useEntryView';
 
 export default function PodiumEntry({
   entry,

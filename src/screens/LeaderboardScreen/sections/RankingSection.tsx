@@ -13,7 +13,7 @@ import EntryMenu from '../components/EntryMenu';
 import EntryRow from '../components/EntryRow';
 import OwnPositionBar from '../components/OwnPositionBar';
 import Podium, {PODIUM_SIZE} from '../components/Podium';
-import {useLeaderboard} from '../useLeaderboard';
+import {useLeaderboard} from '../hooks/useLeaderboard';
 
 export default function RankingSection({
   period,

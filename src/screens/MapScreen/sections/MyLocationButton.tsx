@@ -13,7 +13,7 @@ import {usePermission} from '@/hooks/usePermission';
 import PermissionSheet from '@/modals/PermissionSheet';
 import {showToast} from '@/utils/showToast';
 
-import {USER_POSITION_KEY} from '../useUserPosition';
+import {USER_POSITION_KEY} from '../hooks/useUserPosition';
 
 interface MyLocationButtonProps {
   onLocate: (position: Coordinates) => void;

@@ -8,15 +8,15 @@ import BaseMap from '@/components/maps/BaseMap';
 import {createCamera} from '@/components/maps/mapCamera';
 import type {MapMarkers} from '@/hooks/useMapContent';
 
+import type {MapNavigation} from '../hooks/useMapNavigation';
+import type {PinSelection} from '../hooks/usePinSelection';
+import {useUserPosition} from '../hooks/useUserPosition';
 import {
   createMarkerOverlay,
   createPositionOverlay,
   createSelectionOverlay,
 } from '../mapOverlays';
 import {resolveMapPress} from '../resolveMapPress';
-import type {MapNavigation} from '../useMapNavigation';
-import type {PinSelection} from '../usePinSelection';
-import {useUserPosition} from '../useUserPosition';
 
 const CAMERA_DURATION_MS = 400;
 

@@ -9,7 +9,7 @@ import IconButton from '@/components/IconButton';
 import {floatingShadow} from '@/constant/theme';
 
 import PinCard from '../components/PinCard';
-import type {PinSelection} from '../usePinSelection';
+import type {PinSelection} from '../hooks/usePinSelection';
 
 /** The selected pin's card, with a pager when several pins share a position. */
 export default function PinPreview({

@@ -15,7 +15,7 @@ import PermissionSheet from '@/modals/PermissionSheet';
 import {findNearestCity} from '@/utils/cities';
 import {showToast} from '@/utils/showToast';
 
-import {useSaveHome} from '../useSaveHome';
+import {useSaveHome} from '../hooks/useSaveHome';
 
 interface HomeSectionProps {
   profile: Profile;

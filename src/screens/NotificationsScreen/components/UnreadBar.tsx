@@ -7,7 +7,7 @@ import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import {showToast} from '@/utils/showToast';
 
-import {useMarkNotificationsRead} from '../useMarkNotificationsRead';
+import {useMarkNotificationsRead} from '../hooks/useMarkNotificationsRead';
 
 export default function UnreadBar({count}: {count: number}): ReactElement {
   const {t} = useTranslation();

@@ -20,7 +20,7 @@ import {useFormResolver} from '@/components/form/useFormResolver';
 import {type SentCode, useEmailCode} from '@/hooks/useEmailCode';
 import {showToast} from '@/utils/showToast';
 
-import {useSetPassword} from '../useSetPassword';
+import {useSetPassword} from '../hooks/useSetPassword';
 
 const setSchema = setPasswordBody.required();
 const changeSchema = setSchema.extend({

@@ -18,7 +18,7 @@ import FirstSignPrompt from '../components/FirstSignPrompt';
 import MyNoticeMenu from '../components/MyNoticeMenu';
 import MyNoticeRow from '../components/MyNoticeRow';
 import UnsentSignRow from '../components/UnsentSignRow';
-import {useMyNotices} from '../useMyNotices';
+import {useMyNotices} from '../hooks/useMyNotices';
 import StreakSection from './StreakSection';
 
 /** `profile` is undefined until it has loaded; unsent signs show without it. */

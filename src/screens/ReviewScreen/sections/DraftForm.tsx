@@ -25,7 +25,7 @@ import {showToast} from '@/utils/showToast';
 
 import ContactCheckSheet from '../components/ContactCheckSheet';
 import LeaveSheet from '../components/LeaveSheet';
-import {useDraftForm} from '../useDraftForm';
+import {useDraftForm} from '../hooks/useDraftForm';
 import PhotoHeader from './PhotoHeader';
 
 export default function DraftForm({draft}: {draft: Draft}): ReactElement {

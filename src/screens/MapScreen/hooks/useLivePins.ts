@@ -8,7 +8,7 @@ import {updateQueries} from '@/realtime/updateQueries';
 import {useNoticeMessages} from '@/realtime/useNoticeMessages';
 import {useRealtimeBounds} from '@/realtime/useRealtimeBounds';
 
-import {updateMapPins} from './updateMapPins';
+import {updateMapPins} from '../updateMapPins';
 
 /** Follows the searched area while the screen is focused, and updates its pins. */
 export function useLivePins(params: GetMapContentParams | null): void {

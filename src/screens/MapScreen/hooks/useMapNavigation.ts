@@ -9,7 +9,7 @@ import {
   DISTRICT_ZOOM,
 } from '@/components/maps/mapCamera';
 
-import {needsSearch} from './mapArea';
+import {needsSearch} from '../mapArea';
 
 export interface MapNavigation {
   camera: MapCamera;

@@ -10,7 +10,7 @@ import {useApi} from '@/api/ApiContext';
 import {type Claim, createClaim} from '@/api/generated/api';
 import {UPLOAD_TIMEOUT_MS} from '@/offline/storedPhotos';
 
-import type {ClaimValues} from './claimFormSchema';
+import type {ClaimValues} from '../claimFormSchema';
 
 type ClaimSubmission = ClaimValues & {code?: string};
 

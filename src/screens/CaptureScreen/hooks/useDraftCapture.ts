@@ -12,7 +12,7 @@ import {
 } from '@/offline/drafts/draftAtoms';
 import {showToast} from '@/utils/showToast';
 
-import {convertFix, readExifPosition} from './photoPosition';
+import {convertFix, readExifPosition} from '../photoPosition';
 
 /** The server reads signs at this size, so more pixels only slow the upload. */
 const MAX_SIDE_PIXELS = 2048;
