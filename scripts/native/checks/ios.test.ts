@@ -163,9 +163,16 @@ describe('iOS app files', () => {
     assert.equal(infoPlist.NSAppTransportSecurity, undefined);
   });
 
+  it('declares the scene delegate, which the iOS 27 SDK requires', () => {
+    assert.match(
+      JSON.stringify(infoPlist.UIApplicationSceneManifest),
+      /"UISceneDelegateClassName":"\$\(PRODUCT_MODULE_NAME\)\.SceneDelegate"/,
+    );
+  });
+
   it('starts the component that index.js registers', () => {
     assert(
-      readText('Vitrina/AppDelegate.swift').includes(
+      readText('Vitrina/SceneDelegate.swift').includes(
         `withModuleName: "${appJson.name}"`,
       ),
     );

@@ -98,6 +98,13 @@ describe('press', () => {
     expect(noticeIds).toEqual([]);
   });
 
+  it('is kept until the subscription when there is no initial notification', async () => {
+    const notifications = createNativeNotifications();
+    emitForegroundEvent(PRESS);
+
+    expect(await subscribe(notifications)).toEqual(['notice-1']);
+  });
+
   describe('that launched the app', () => {
     beforeEach(() => {
       mockedNotifee.getInitialNotification.mockResolvedValue({

@@ -20,17 +20,19 @@ function escapeOnAndroid(text: string): string {
 export function createNativeNotifications(): NotificationAdapter {
   const pressListeners = new Set<(noticeId: string | null) => void>();
   let lastReportedId: string | undefined;
+  let pendingPress: Notification | undefined;
 
-  // The press that launches the app can arrive both as an event and as the
-  // initial notification.
+  // The press that launches the app can arrive as an event, as the initial
+  // notification or both, and before the app has subscribed.
   function reportPress(notification: Notification | undefined): void {
-    if (
-      notification === undefined ||
-      notification.id === lastReportedId ||
-      pressListeners.size === 0
-    ) {
+    if (notification === undefined || notification.id === lastReportedId) {
       return;
     }
+    if (pressListeners.size === 0) {
+      pendingPress = notification;
+      return;
+    }
+    pendingPress = undefined;
     lastReportedId = notification.id;
     const noticeId = notification.data?.noticeId;
     pressListeners.forEach(listener =>
@@ -68,6 +70,7 @@ export function createNativeNotifications(): NotificationAdapter {
     },
     subscribeToPress(listener) {
       pressListeners.add(listener);
+      reportPress(pendingPress);
       void notifee
         .getInitialNotification()
         .then(initial => reportPress(initial?.notification));
