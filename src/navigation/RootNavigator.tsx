@@ -5,9 +5,9 @@ import type {ReactElement} from 'react';
 import {originAtom} from '@/atoms/origin';
 import {userIdAtom} from '@/atoms/session';
 import AboutScreen from '@/screens/AboutScreen';
-import AddCommentScreen from '@/screens/AddCommentScreen';
 import BlockedUsersScreen from '@/screens/BlockedUsersScreen';
 import ClaimFormScreen from '@/screens/ClaimFormScreen';
+import CommentFormScreen from '@/screens/CommentFormScreen';
 import DeleteAccountScreen from '@/screens/DeleteAccountScreen';
 import EditNameScreen from '@/screens/EditNameScreen';
 import EditNoticeScreen from '@/screens/EditNoticeScreen';
@@ -82,8 +82,8 @@ export default function RootNavigator(): ReactElement {
       {userId !== null && (
         <Stack.Group navigationKey={userId}>
           <Stack.Screen
-            name="AddComment"
-            getComponent={() => AddCommentScreen}
+            name="CommentForm"
+            getComponent={() => CommentFormScreen}
           />
           <Stack.Screen
             name="Review"

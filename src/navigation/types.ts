@@ -19,7 +19,7 @@ export type RootStackParamList = {
   Saved: undefined;
   NoticeDetail: {noticeId: string};
   PhotoViewer: {uri: string};
-  AddComment: {noticeId: string; actionId?: string};
+  CommentForm: {noticeId: string; actionId?: string};
   Review: {draftId: string};
   PublishResult: {actionId: string};
   EditNotice: {noticeId: string};
@@ -38,7 +38,7 @@ export type RootStackParamList = {
   MyClaims: undefined;
 };
 
-export type ScreenProps<Name extends keyof RootStackParamList> =
+export type RootScreenProps<Name extends keyof RootStackParamList> =
   NativeStackScreenProps<RootStackParamList, Name>;
 
 declare global {

@@ -13,7 +13,7 @@ import {useBackButton} from '@/hooks/useBackButton';
 import {type SentCode, useEmailCode} from '@/hooks/useEmailCode';
 import {useNotice} from '@/hooks/useNotice';
 import DiscardChangesSheet from '@/modals/DiscardChangesSheet';
-import type {ScreenProps} from '@/navigation/types';
+import type {RootScreenProps} from '@/navigation/types';
 import {showToast} from '@/utils/showToast';
 
 import {claimFormSchema, type ClaimValues} from './claimFormSchema';
@@ -23,7 +23,7 @@ import ClaimFieldsSection from './sections/ClaimFieldsSection';
 export default function ClaimFormScreen({
   navigation,
   route,
-}: ScreenProps<'ClaimForm'>): ReactElement {
+}: RootScreenProps<'ClaimForm'>): ReactElement {
   const {t} = useTranslation();
   const {noticeId} = route.params;
   const {data: notice} = useNotice(noticeId);

@@ -5,11 +5,11 @@ import NameForm from '@/components/account/NameForm';
 import ScreenHeader from '@/components/ScreenHeader';
 import ScreenLayout from '@/components/ScreenLayout';
 import {useProfile} from '@/hooks/useProfile';
-import type {ScreenProps} from '@/navigation/types';
+import type {RootScreenProps} from '@/navigation/types';
 
 export default function EditNameScreen({
   navigation,
-}: ScreenProps<'EditName'>): ReactElement {
+}: RootScreenProps<'EditName'>): ReactElement {
   const {t} = useTranslation();
   const {data: profile} = useProfile();
   const closeScreen = useCallback(() => navigation.goBack(), [navigation]);

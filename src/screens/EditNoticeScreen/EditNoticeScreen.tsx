@@ -11,7 +11,7 @@ import ListSkeleton from '@/components/ListSkeleton';
 import ScreenHeader from '@/components/ScreenHeader';
 import ScreenLayout from '@/components/ScreenLayout';
 import {useNotice} from '@/hooks/useNotice';
-import type {ScreenProps} from '@/navigation/types';
+import type {RootScreenProps} from '@/navigation/types';
 import {getNoticePermissions} from '@/utils/noticeRules';
 
 import EditForm from './sections/EditForm';
@@ -19,7 +19,7 @@ import EditForm from './sections/EditForm';
 export default function EditNoticeScreen({
   route,
   navigation,
-}: ScreenProps<'EditNotice'>): ReactElement {
+}: RootScreenProps<'EditNotice'>): ReactElement {
   const {t} = useTranslation();
   const userId = useAtomValue(userIdAtom);
   const {data: notice, error, refetch} = useNotice(route.params.noticeId);

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 
 import {filtersAtom} from '@/atoms/filters';
 import {originAtom} from '@/atoms/origin';
-import FilterBar from '@/components/filters/FilterBar';
+import FilterChipRow from '@/components/filters/FilterChipRow';
 import OfflineBanner from '@/components/OfflineBanner';
 import ScreenLayout from '@/components/ScreenLayout';
 
@@ -22,7 +22,7 @@ export default function FeedScreen(): ReactElement {
   return (
     <ScreenLayout safeEdges={[]} statusBarStyle="light-content">
       <HeaderSection />
-      <FilterBar />
+      <FilterChipRow />
       <OfflineBanner
         updatedAt={feed.updatedAt}
         hasFailed={feed.query.isError && feed.notices.length > 0}

@@ -18,10 +18,10 @@ import {
   getMarkersInBounds,
   needsSearch,
 } from './mapArea';
+import LocateButton from './sections/LocateButton';
 import MapSearchBar from './sections/MapSearchBar';
 import MapStatus from './sections/MapStatus';
 import MarkerListButton from './sections/MarkerListButton';
-import MyLocationButton from './sections/MyLocationButton';
 import NoticeMap from './sections/NoticeMap';
 import PinPreview from './sections/PinPreview';
 
@@ -105,7 +105,7 @@ export default function MapScreen(): ReactElement {
                 onMove={moveTo}
               />
             )}
-            <MyLocationButton
+            <LocateButton
               onLocate={position => moveTo(createCamera(position, STREET_ZOOM))}
             />
           </View>

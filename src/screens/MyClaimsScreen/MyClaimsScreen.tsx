@@ -7,14 +7,14 @@ import EmptyState from '@/components/EmptyState';
 import QueryList from '@/components/QueryList';
 import ScreenHeader from '@/components/ScreenHeader';
 import ScreenLayout from '@/components/ScreenLayout';
-import type {ScreenProps} from '@/navigation/types';
+import type {RootScreenProps} from '@/navigation/types';
 
 import ClaimCard from './components/ClaimCard';
 import {useMyClaims} from './hooks/useMyClaims';
 
 export default function MyClaimsScreen({
   navigation,
-}: ScreenProps<'MyClaims'>): ReactElement {
+}: RootScreenProps<'MyClaims'>): ReactElement {
   const {t} = useTranslation();
   const query = useMyClaims();
   return (

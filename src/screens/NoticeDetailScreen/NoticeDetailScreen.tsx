@@ -9,7 +9,7 @@ import OfflineBanner from '@/components/OfflineBanner';
 import ScreenHeader from '@/components/ScreenHeader';
 import ScreenLayout from '@/components/ScreenLayout';
 import {useNotice} from '@/hooks/useNotice';
-import type {ScreenProps} from '@/navigation/types';
+import type {RootScreenProps} from '@/navigation/types';
 import {useRealtimeNotices} from '@/realtime/useRealtimeNotices';
 
 import NoticeSkeleton from './components/NoticeSkeleton';
@@ -18,7 +18,7 @@ import ContentSection from './sections/ContentSection';
 export default function NoticeDetailScreen({
   navigation,
   route,
-}: ScreenProps<'NoticeDetail'>): ReactElement {
+}: RootScreenProps<'NoticeDetail'>): ReactElement {
   const {t} = useTranslation();
   const {noticeId} = route.params;
   const query = useNotice(noticeId);

@@ -14,7 +14,7 @@ import ScreenHeader from '@/components/ScreenHeader';
 import ScreenLayout from '@/components/ScreenLayout';
 import {getUnreadCount, useNotifications} from '@/hooks/useNotifications';
 import {useProfile} from '@/hooks/useProfile';
-import type {ScreenProps} from '@/navigation/types';
+import type {RootScreenProps} from '@/navigation/types';
 
 import NotificationRow from './components/NotificationRow';
 import UnreadBar from './components/UnreadBar';
@@ -22,7 +22,7 @@ import {useMarkNotificationsRead} from './hooks/useMarkNotificationsRead';
 
 export default function NotificationsScreen({
   navigation,
-}: ScreenProps<'Notifications'>): ReactElement {
+}: RootScreenProps<'Notifications'>): ReactElement {
   const {t} = useTranslation();
   const {data: profile} = useProfile();
   const query = useNotifications();

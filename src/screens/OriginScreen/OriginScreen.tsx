@@ -15,12 +15,12 @@ import Touchable from '@/components/Touchable';
 import {color} from '@/constant/theme';
 import {useLocateDevice} from '@/hooks/useLocateDevice';
 import PermissionSheet from '@/modals/PermissionSheet';
-import type {ScreenProps} from '@/navigation/types';
+import type {RootScreenProps} from '@/navigation/types';
 import {createCityOrigin} from '@/utils/createOrigin';
 
 export default function OriginScreen({
   navigation,
-}: ScreenProps<'Origin'>): ReactElement {
+}: RootScreenProps<'Origin'>): ReactElement {
   const {t} = useTranslation();
   const [currentOrigin, setOrigin] = useAtom(originAtom);
   const locate = useLocateDevice();

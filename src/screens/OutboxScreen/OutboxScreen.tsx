@@ -9,7 +9,7 @@ import EmptyState from '@/components/EmptyState';
 import ScreenHeader from '@/components/ScreenHeader';
 import ScreenLayout from '@/components/ScreenLayout';
 import {useIsOnline} from '@/hooks/useIsOnline';
-import type {ScreenProps} from '@/navigation/types';
+import type {RootScreenProps} from '@/navigation/types';
 import {draftsAtom, queuedActionsAtom} from '@/offline/outboxAtoms';
 import {isPending} from '@/offline/queue/actionRules';
 import type {QueuedAction} from '@/offline/types';
@@ -24,7 +24,7 @@ const renderAction = (action: QueuedAction): ReactElement => (
 
 export default function OutboxScreen({
   navigation,
-}: ScreenProps<'Outbox'>): ReactElement {
+}: RootScreenProps<'Outbox'>): ReactElement {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const actions = useAtomValue(queuedActionsAtom);

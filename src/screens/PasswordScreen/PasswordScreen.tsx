@@ -9,14 +9,14 @@ import {useBackButton} from '@/hooks/useBackButton';
 import type {SentCode} from '@/hooks/useEmailCode';
 import {useProfile} from '@/hooks/useProfile';
 import {useSignIn} from '@/hooks/useSignIn';
-import type {ScreenProps} from '@/navigation/types';
+import type {RootScreenProps} from '@/navigation/types';
 
 import NewPasswordSection from './sections/NewPasswordSection';
 
 export default function PasswordScreen({
   navigation,
   route,
-}: ScreenProps<'Password'>): ReactElement {
+}: RootScreenProps<'Password'>): ReactElement {
   const {t} = useTranslation();
   const hasPassword = useProfile().data?.hasPassword ?? false;
   const {mutateAsync: signIn} = useSignIn();

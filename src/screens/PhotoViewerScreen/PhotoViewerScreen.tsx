@@ -18,14 +18,14 @@ import AppText from '@/components/AppText';
 import IconButton from '@/components/IconButton';
 import ScreenLayout from '@/components/ScreenLayout';
 import {color} from '@/constant/theme';
-import type {ScreenProps} from '@/navigation/types';
+import type {RootScreenProps} from '@/navigation/types';
 
 const MAX_SCALE = 5;
 
 export default function PhotoViewerScreen({
   navigation,
   route,
-}: ScreenProps<'PhotoViewer'>): ReactElement {
+}: RootScreenProps<'PhotoViewer'>): ReactElement {
   const {t} = useTranslation();
   const {uri} = route.params;
   const windowSize = useWindowDimensions();

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 
 import ScreenHeader from '@/components/ScreenHeader';
 import ScreenLayout from '@/components/ScreenLayout';
-import type {ScreenProps} from '@/navigation/types';
+import type {RootScreenProps} from '@/navigation/types';
 import {queuedActionsAtom} from '@/offline/outboxAtoms';
 import {publishedNoticeIdsAtom} from '@/offline/queue/activityAtoms';
 import {useStoredPhoto} from '@/offline/useStoredPhoto';
@@ -16,7 +16,7 @@ import UploadSection from './sections/UploadSection';
 /** Follows one notice from the queue to the result of moderation. */
 export default function PublishResultScreen({
   route,
-}: ScreenProps<'PublishResult'>): ReactElement {
+}: RootScreenProps<'PublishResult'>): ReactElement {
   const {actionId} = route.params;
   const action = useAtomValue(queuedActionsAtom).find(
     ({id}) => id === actionId,

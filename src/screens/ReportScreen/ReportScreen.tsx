@@ -14,7 +14,7 @@ import {useFormResolver} from '@/components/form/useFormResolver';
 import ScreenHeader from '@/components/ScreenHeader';
 import ScreenLayout from '@/components/ScreenLayout';
 import DiscardChangesSheet from '@/modals/DiscardChangesSheet';
-import type {ScreenProps} from '@/navigation/types';
+import type {RootScreenProps} from '@/navigation/types';
 import {showToast} from '@/utils/showToast';
 
 import ReasonPicker from './components/ReasonPicker';
@@ -27,7 +27,7 @@ const reportFormSchema = createReportBody
 export default function ReportScreen({
   navigation,
   route,
-}: ScreenProps<'Report'>): ReactElement {
+}: RootScreenProps<'Report'>): ReactElement {
   const {t} = useTranslation();
   const {mutate: createReport, isPending, isSuccess} = useCreateReport();
   const form = useForm({

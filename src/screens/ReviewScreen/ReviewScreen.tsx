@@ -4,14 +4,14 @@ import {useTranslation} from 'react-i18next';
 
 import ScreenHeader from '@/components/ScreenHeader';
 import ScreenLayout from '@/components/ScreenLayout';
-import type {ScreenProps} from '@/navigation/types';
+import type {RootScreenProps} from '@/navigation/types';
 import {draftsAtom} from '@/offline/outboxAtoms';
 
 import DraftForm from './sections/DraftForm';
 
 export default function ReviewScreen({
   route,
-}: ScreenProps<'Review'>): ReactElement {
+}: RootScreenProps<'Review'>): ReactElement {
   const {t} = useTranslation();
   const draft = useAtomValue(draftsAtom).find(
     ({id}) => id === route.params.draftId,

@@ -11,14 +11,14 @@ import NoticeSeparator from '@/components/notice/NoticeSeparator';
 import OfflineBanner from '@/components/OfflineBanner';
 import ScreenHeader from '@/components/ScreenHeader';
 import ScreenLayout from '@/components/ScreenLayout';
-import type {ScreenProps} from '@/navigation/types';
+import type {RootScreenProps} from '@/navigation/types';
 
 import SavedRow from './components/SavedRow';
 import {useSavedNoticeSync} from './hooks/useSavedNoticeSync';
 
 export default function SavedScreen({
   navigation,
-}: ScreenProps<'Saved'>): ReactElement {
+}: RootScreenProps<'Saved'>): ReactElement {
   const {t} = useTranslation();
   const savedNotices = useAtomValue(savedNoticesAtom);
   const sync = useSavedNoticeSync(savedNotices);

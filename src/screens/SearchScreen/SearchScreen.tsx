@@ -6,12 +6,12 @@ import {View} from 'react-native';
 
 import {listNoticesQueryQMax} from '@/api/generated/validators';
 import BrandHeader from '@/components/BrandHeader';
-import FilterBar from '@/components/filters/FilterBar';
+import FilterChipRow from '@/components/filters/FilterChipRow';
 import IconButton from '@/components/IconButton';
 import KeyboardAvoidingArea from '@/components/KeyboardAvoidingArea';
 import ScreenLayout from '@/components/ScreenLayout';
 import SearchField from '@/components/SearchField';
-import type {ScreenProps} from '@/navigation/types';
+import type {RootScreenProps} from '@/navigation/types';
 
 import {recordSearchAtom} from './recentSearches';
 import RecentSection from './sections/RecentSection';
@@ -22,7 +22,7 @@ const LONE_SURROGATES = /[\ud800-\udfff]/gu;
 
 export default function SearchScreen({
   navigation,
-}: ScreenProps<'Search'>): ReactElement {
+}: RootScreenProps<'Search'>): ReactElement {
   const {t} = useTranslation();
   const recordSearch = useSetAtom(recordSearchAtom);
   const [text, setText] = useState('');
@@ -50,7 +50,7 @@ export default function SearchScreen({
           </View>
         </View>
       </BrandHeader>
-      <FilterBar />
+      <FilterChipRow />
       <KeyboardAvoidingArea>
         {searchText === '' ? (
           <RecentSection onSelect={setText} />

@@ -14,7 +14,7 @@ import MenuRow from '@/components/MenuRow';
 import ScreenHeader from '@/components/ScreenHeader';
 import ScreenLayout from '@/components/ScreenLayout';
 import {useProfile} from '@/hooks/useProfile';
-import type {ScreenProps} from '@/navigation/types';
+import type {RootScreenProps} from '@/navigation/types';
 
 import SectionDivider from './components/SectionDivider';
 import SignOutRow from './components/SignOutRow';
@@ -22,7 +22,7 @@ import PreferencesSection from './sections/PreferencesSection';
 
 export default function SettingsScreen({
   navigation,
-}: ScreenProps<'Settings'>): ReactElement {
+}: RootScreenProps<'Settings'>): ReactElement {
   const {t} = useTranslation();
   const isSignedIn = useAtomValue(userIdAtom) !== null;
   const {data: profile} = useProfile();

@@ -59,7 +59,7 @@ export default function QueuedActionStatus({
             variant="link"
             label={t('common.edit')}
             onPress={() =>
-              navigation.navigate('AddComment', {noticeId, actionId})
+              navigation.navigate('CommentForm', {noticeId, actionId})
             }
             className="min-w-11 px-0"
           />

@@ -54,7 +54,7 @@ export default function CommentsSection({
       <Touchable
         onPress={() =>
           requireSignIn(() =>
-            navigation.navigate('AddComment', {noticeId: notice.id}),
+            navigation.navigate('CommentForm', {noticeId: notice.id}),
           )
         }
         className="my-1 min-h-12 flex-row items-center gap-2.5 rounded-input border border-border px-3.5 py-2">

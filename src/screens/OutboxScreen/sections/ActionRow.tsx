@@ -53,7 +53,7 @@ export default function ActionRow({
 
   const editAction = (): void => {
     if (action.type === 'comment') {
-      navigation.navigate('AddComment', {
+      navigation.navigate('CommentForm', {
         noticeId: action.noticeId,
         actionId: id,
       });

@@ -17,7 +17,7 @@ import ScreenLayout from '@/components/ScreenLayout';
 import {COMMENT_KIND_ICONS} from '@/constant/commentKinds';
 import {useNotice} from '@/hooks/useNotice';
 import DiscardChangesSheet from '@/modals/DiscardChangesSheet';
-import type {ScreenProps} from '@/navigation/types';
+import type {RootScreenProps} from '@/navigation/types';
 import {queuedActionsAtom} from '@/offline/outboxAtoms';
 import {editCommentAtom, enqueueCommentAtom} from '@/offline/queue/actionAtoms';
 import {showToast} from '@/utils/showToast';
@@ -29,10 +29,10 @@ import SalarySection from './sections/SalarySection';
 const FALLBACK_CURRENCY = 'EUR';
 
 /** Writes a comment, or with `actionId` edits one that is still in the queue. */
-export default function AddCommentScreen({
+export default function CommentFormScreen({
   navigation,
   route,
-}: ScreenProps<'AddComment'>): ReactElement {
+}: RootScreenProps<'CommentForm'>): ReactElement {
   const {t} = useTranslation();
   const {noticeId, actionId} = route.params;
   const language = useAtomValue(languageAtom);

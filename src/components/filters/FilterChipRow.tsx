@@ -14,7 +14,7 @@ import CategoryFilterChips from './CategoryFilterChips';
 import {formatMaxAge} from './formatMaxAge';
 
 /** The summary chip that opens the filter sheet, then one chip per category. */
-export default function FilterBar(): ReactElement {
+export default function FilterChipRow(): ReactElement {
   const {t} = useTranslation();
   const {formatRadius} = useFormatters();
   const {radiusKm, maxAgeHours, categories} = useAtomValue(filtersAtom);

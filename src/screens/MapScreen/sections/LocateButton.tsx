@@ -15,13 +15,13 @@ import {showToast} from '@/utils/showToast';
 
 import {USER_POSITION_KEY} from '../hooks/useUserPosition';
 
-interface MyLocationButtonProps {
+interface LocateButtonProps {
   onLocate: (position: Coordinates) => void;
 }
 
-export default function MyLocationButton({
+export default function LocateButton({
   onLocate,
-}: MyLocationButtonProps): ReactElement {
+}: LocateButtonProps): ReactElement {
   const {t} = useTranslation();
   const permission = usePermission('location');
   const queryClient = useQueryClient();
