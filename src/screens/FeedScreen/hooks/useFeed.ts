@@ -1,4 +1,5 @@
 import {
+  onlineManager,
   type QueryClient,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -65,12 +66,15 @@ export function useFeed(): Feed {
   );
 
   const refresh = (): void => {
-    // A refetch requests every loaded page, one after another.
-    queryClient.setQueryData<NoticePages>(
-      queryKey,
-      pages => pages && takePages(pages, 1),
-      {updatedAt: query.dataUpdatedAt},
-    );
+    // A refetch requests every loaded page in turn. Offline it fails, and the
+    // later pages must stay readable.
+    if (onlineManager.isOnline()) {
+      queryClient.setQueryData<NoticePages>(
+        queryKey,
+        pages => pages && takePages(pages, 1),
+        {updatedAt: query.dataUpdatedAt},
+      );
+    }
     setIsRefreshing(true);
     void query.refetch().finally(() => setIsRefreshing(false));
   };
