@@ -5,11 +5,11 @@ import {getNotice, getProfile} from '@/api/generated/api';
 
 import {POSITIONS} from '../dev/device/deviceSettings';
 import {createUser, publishNotice} from './support/apiActions';
+import {pressButton} from './support/browseActions';
 import {
   keepDraftAndCloseCamera,
   openOutbox,
   photographSign,
-  pressButton,
   renderSign,
   waitForRecognition,
 } from './support/captureSteps';

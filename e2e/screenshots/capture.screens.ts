@@ -4,11 +4,11 @@ import type {ErrorBody} from '@/api/generated/api';
 
 import {POSITIONS} from '../../dev/device/deviceSettings';
 import {createUser, publishNotice} from '../support/apiActions';
+import {pressButton} from '../support/browseActions';
 import {
   keepDraftAndCloseCamera,
   openOutbox,
   photographSign,
-  pressButton,
   waitForRecognition,
 } from '../support/captureSteps';
 import {test} from '../support/screenshotTest';

@@ -1,11 +1,8 @@
 import type {OcrResult} from '@/api/generated/api';
 
 import {createUser, publishNotice} from '../support/apiActions';
-import {
-  photographSign,
-  pressButton,
-  waitForRecognition,
-} from '../support/captureSteps';
+import {pressButton} from '../support/browseActions';
+import {photographSign, waitForRecognition} from '../support/captureSteps';
 import {test} from '../support/screenshotTest';
 
 const EMPTY_OCR_RESULT: OcrResult = {

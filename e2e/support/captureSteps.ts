@@ -1,6 +1,8 @@
 import {expect, type Page} from '@playwright/test';
 import type {TFunction} from 'i18next';
 
+import {pressButton} from './browseActions';
+
 /** Goes from any tab to the Review form with a photo of the camera's scene. */
 export async function photographSign(page: Page, t: TFunction): Promise<void> {
   await page.getByRole('tab', {name: t('common.tab.Capture')}).click();
@@ -17,10 +19,6 @@ export async function waitForRecognition(
   await expect(page.getByText(t('review.recognition.read.title'))).toBeVisible({
     timeout: 60_000,
   });
-}
-
-export async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', {name, exact: true}).click();
 }
 
 export async function keepDraftAndCloseCamera(

@@ -13,8 +13,8 @@ import type {QueuedAction} from '@/offline/types';
 
 import {openMapTab} from '../map/renderMapScreen';
 import {createTestApp, renderApp, type TestApp} from '../support/renderApp';
+import {fillField, openTab, pressButton} from '../support/steps';
 import {notice, openProfile, profile, renderSignedInApp} from './signedInApp';
-import {fillField, openTab, pressButton} from './steps';
 
 const INVALID_TOKEN = {code: 'invalidToken', message: ''};
 

@@ -4,13 +4,13 @@ import type {Notification} from '@/api/generated/api';
 import {searchCities} from '@/utils/cities';
 
 import {createTestApp, renderApp, type TestApp} from '../support/renderApp';
-import {notice, openProfile, profile, renderSignedInApp} from './signedInApp';
 import {
   listRequestBodies,
   listRequestUrls,
   pressButton,
   receiveMessage,
-} from './steps';
+} from '../support/steps';
+import {notice, openProfile, profile, renderSignedInApp} from './signedInApp';
 
 const PUSH_DEVICE_URL = /^\/me\/push-devices\/[0-9a-f-]{36}$/;
 

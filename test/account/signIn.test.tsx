@@ -4,7 +4,12 @@ import type {Profile} from '@/api/generated/api';
 
 import {buildProfile} from '../support/fixtures';
 import {createTestApp, renderApp, type TestApp} from '../support/renderApp';
-import {fillField, listRequestBodies, openTab, pressButton} from './steps';
+import {
+  fillField,
+  listRequestBodies,
+  openTab,
+  pressButton,
+} from '../support/steps';
 
 const EMAIL = 'hunter@example.com';
 

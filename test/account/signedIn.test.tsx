@@ -7,8 +7,8 @@ import type {PublishAction} from '@/offline/types';
 
 import {BUDAPEST, buildNotice} from '../support/fixtures';
 import {createTestApp, renderApp, type TestApp} from '../support/renderApp';
+import {listRequestBodies, openTab, receiveMessage} from '../support/steps';
 import {notice, openProfile, profile, renderSignedInApp} from './signedInApp';
-import {listRequestBodies, openTab, receiveMessage} from './steps';
 
 describe('profile sync', () => {
   test('a new time zone of the device is sent to the server', async () => {

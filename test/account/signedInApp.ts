@@ -3,7 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {buildNotice, buildProfile} from '../support/fixtures';
 import type {MemoryDeviceOptions} from '../support/memoryDevice';
 import {createTestApp, renderApp, type TestApp} from '../support/renderApp';
-import {openTab} from './steps';
+import {openTab} from '../support/steps';
 
 export const profile = buildProfile({xp: 90});
 export const notice = buildNotice();

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 
 import type {Notice, ServerMessage} from '@/api/generated/api';
 
@@ -18,13 +18,6 @@ export function serveNotices({server}: TestApp, notices: Notice[]): void {
 
 export function findCard(title: string): Promise<Element> {
   return screen.findByLabelText(new RegExp(`^${title}, `));
-}
-
-export async function pressControl(
-  name: string | RegExp,
-  role: 'button' | 'radio' | 'checkbox' = 'button',
-): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, {name}));
 }
 
 /** Completes the handshake of the app's newest socket. */

@@ -6,11 +6,11 @@ import * as noticeBadges from '@/components/notice/noticeBadges';
 
 import {buildNotice, buildProfile} from '../support/fixtures';
 import {createTestApp, renderApp, type TestApp} from '../support/renderApp';
+import {pressButton, pressControl} from '../support/steps';
 import {
   acceptSocket,
   findCard,
   listRequestParams,
-  pressControl,
   sendMessage,
   serveNotices,
 } from './browseSteps';
@@ -66,13 +66,13 @@ describe('onboarding', () => {
     });
     renderApp(app);
 
-    await pressControl('Skip');
-    await pressControl('Use my location');
+    await pressButton('Skip');
+    await pressButton('Use my location');
     fireEvent.changeText(
       await screen.findByLabelText('Search for a city'),
       'lodz',
     );
-    await pressControl(/^Łódź, /);
+    await pressButton(/^Łódź, /);
 
     expect(await screen.findByLabelText('Łódź, change location')).toBeVisible();
   });
@@ -82,8 +82,8 @@ describe('onboarding', () => {
       await createTestApp({isOnboarded: false, device: {position: null}}),
     );
 
-    await pressControl('Skip');
-    await pressControl('Use my location');
+    await pressButton('Skip');
+    await pressButton('Use my location');
 
     expect(
       await screen.findByText(/couldn’t find your location/),
@@ -93,7 +93,7 @@ describe('onboarding', () => {
   test('the language picker translates the slides', async () => {
     renderApp(await createTestApp({isOnboarded: false}));
 
-    await pressControl('Polski', 'radio');
+    await pressControl('radio', 'Polski');
 
     expect(await screen.findByRole('button', {name: 'Dalej'})).toBeVisible();
   });
@@ -102,8 +102,8 @@ describe('onboarding', () => {
 test('a device origin follows the GPS position on return to the foreground', async () => {
   const app = await createTestApp({isOnboarded: false});
   renderApp(app);
-  await pressControl('Skip');
-  await pressControl('Use my location');
+  await pressButton('Skip');
+  await pressButton('Use my location');
   await screen.findByLabelText('Budapest, change location');
 
   act(() => focusManager.setFocused(false));
@@ -130,8 +130,8 @@ describe('filters', () => {
     const app = await openFeed();
     const socket = await acceptSocket(app);
 
-    await pressControl('Filters: 10 km');
-    await pressControl('3 km', 'radio');
+    await pressButton('Filters: 10 km');
+    await pressControl('radio', '3 km');
 
     await waitFor(() =>
       expect(listRequestParams(app, '/notices').at(-1)).toMatchObject({
@@ -143,7 +143,7 @@ describe('filters', () => {
 
   test('persist across a restart', async () => {
     const app = await openFeed();
-    await pressControl('Driving', 'checkbox');
+    await pressControl('checkbox', 'Driving');
 
     screen.unmount();
     renderApp(app);
@@ -217,6 +217,30 @@ describe('live updates', () => {
   });
 });
 
+test('pulling to refresh offline keeps the loaded pages', async () => {
+  const app = await createTestApp();
+  app.server
+    .onGet('/notices')
+    .reply(({params}) => [
+      200,
+      (params as {cursor?: string}).cursor === 'next'
+        ? {items: [driver], nextCursor: null}
+        : {items: [barista], nextCursor: 'next'},
+    ]);
+  renderApp(app);
+  fireEvent(await findCard(barista.title), 'endReached');
+  const driverCard = await findCard(driver.title);
+  app.server.onGet('/notices').networkError();
+  act(() => app.adapters.setOnline(false));
+
+  fireEvent(driverCard, 'refresh');
+
+  await waitFor(() =>
+    expect(listRequestParams(app, '/notices')).toHaveLength(3),
+  );
+  expect(await findCard(driver.title)).toBeOnTheScreen();
+});
+
 describe('after an offline restart', () => {
   test('the cached feed shows with the time of its last update', async () => {
     await restartOffline(await openFeed());
@@ -230,7 +254,7 @@ describe('after an offline restart', () => {
   test('a category filters the cached feed', async () => {
     await restartOffline(await openFeed());
 
-    await pressControl('Driving', 'checkbox');
+    await pressControl('checkbox', 'Driving');
 
     expect(await findCard(driver.title)).toBeOnTheScreen();
     expect(screen.queryByText(barista.title)).toBeNull();
@@ -257,7 +281,7 @@ describe('search', () => {
 
   test('keeps the previous results while the next ones load', async () => {
     const app = await openFeed();
-    await pressControl('Search jobs or businesses');
+    await pressButton('Search jobs or businesses');
     await typeSearch('bar');
     await findCard(barista.title);
     app.server.onGet('/notices').reply(() => new Promise(() => undefined));
@@ -274,12 +298,12 @@ describe('search', () => {
 
   test('remembers a search whose result was opened', async () => {
     await openFeed();
-    await pressControl('Search jobs or businesses');
+    await pressButton('Search jobs or businesses');
     await typeSearch('barista');
     fireEvent.press(await findCard(barista.title));
-    await pressControl('Back');
+    await pressButton('Back');
 
-    await pressControl('Clear the search');
+    await pressButton('Clear the search');
 
     expect(await screen.findByLabelText('Remove “barista”')).toBeVisible();
   });

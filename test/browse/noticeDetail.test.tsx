@@ -5,13 +5,8 @@ import {MAX_SAVED_NOTICE_COUNT} from '@/atoms/savedNotices';
 
 import {buildNotice, buildProfile} from '../support/fixtures';
 import {createTestApp, renderApp, type TestApp} from '../support/renderApp';
-import {
-  acceptSocket,
-  findCard,
-  pressControl,
-  sendMessage,
-  serveNotices,
-} from './browseSteps';
+import {listRequestBodies, pressButton, pressControl} from '../support/steps';
+import {acceptSocket, findCard, sendMessage, serveNotices} from './browseSteps';
 
 const profile = buildProfile();
 const notice = buildNotice();
@@ -54,9 +49,6 @@ async function openNotice({
   await screen.findByLabelText('More options');
   return app;
 }
-
-const listSentBodies = (requests: {data?: unknown}[]): unknown[] =>
-  requests.map(({data}): unknown => JSON.parse(String(data)));
 
 describe('opening', () => {
   test('shows the list’s copy before the server answers', async () => {
@@ -107,7 +99,7 @@ test('a bookmark past the limit is refused with the reason', async () => {
       adapters.storage.setString('savedNotices', JSON.stringify(savedNotices)),
   });
 
-  await pressControl('Save this job');
+  await pressButton('Save this job');
 
   expect(await screen.findByText(/up to 100 saved jobs/)).toBeOnTheScreen();
 });
@@ -118,8 +110,8 @@ describe('contacts', () => {
       overrides: {phones: ['+36301234567', '+48501234567']},
     });
 
-    await pressControl('Call');
-    await pressControl('+48 501 234 567');
+    await pressButton('Call');
+    await pressButton('+48 501 234 567');
 
     expect(adapters.device.openedUrls).toEqual(['tel:+48501234567']);
   });
@@ -128,7 +120,7 @@ describe('contacts', () => {
     const {adapters} = await openNotice();
     adapters.device.canOpenUrls = false;
 
-    await pressControl('Call');
+    await pressButton('Call');
 
     expect(await screen.findByText(/No app on this phone/)).toBeOnTheScreen();
   });
@@ -142,8 +134,8 @@ describe('contacts', () => {
   test('Share link shares the public address', async () => {
     const {adapters} = await openNotice();
 
-    await pressControl('More options');
-    await pressControl('Share link');
+    await pressButton('More options');
+    await pressButton('Share link');
 
     expect(adapters.device.sharedUrls).toEqual([notice.shareUrl]);
   });
@@ -151,7 +143,8 @@ describe('contacts', () => {
 
 describe('voting', () => {
   test('an offline vote counts at once and is sent once on reconnection', async () => {
-    const {adapters, server} = await openNotice({user: profile});
+    const app = await openNotice({user: profile});
+    const {adapters, server} = app;
     server.onPut(VOTE_URL).reply(200, {
       notice: {...notice, openVotes: 4, myVote: 'open'},
       xpGain: {confirm: 2, streak: 1},
@@ -159,22 +152,22 @@ describe('voting', () => {
     });
     act(() => adapters.setOnline(false));
 
-    await pressControl('Still open · 0');
+    await pressButton('Still open · 0');
     expect(await screen.findByText('Still open · 1')).toBeVisible();
     expect(screen.getByText(/Will be sent when/)).toBeVisible();
     act(() => adapters.setOnline(true));
 
     expect(await screen.findByText('Still open · 4')).toBeVisible();
-    expect(
-      listSentBodies(server.history.put.filter(({url}) => url === VOTE_URL)),
-    ).toMatchObject([{value: 'open'}]);
+    expect(listRequestBodies(app, 'put', VOTE_URL)).toMatchObject([
+      {value: 'open'},
+    ]);
   });
 
   test('a refused vote is taken back and explained in place', async () => {
     const {server} = await openNotice({user: profile});
     server.onPut(VOTE_URL).reply(409, {code: 'noticeClosed', message: ''});
 
-    await pressControl('Filled · 0');
+    await pressButton('Filled · 0');
 
     expect(await screen.findByText(/^Not sent\. This job/)).toBeVisible();
     expect(screen.getByText('Filled · 0')).toBeVisible();
@@ -183,7 +176,7 @@ describe('voting', () => {
   test('a guest is sent to sign-in', async () => {
     await openNotice();
 
-    await pressControl('Still open · 0');
+    await pressButton('Still open · 0');
 
     expect(await screen.findByText('Sign in or join')).toBeVisible();
   });
@@ -201,11 +194,11 @@ describe('voting', () => {
 
 describe('comments', () => {
   async function postSalary(amountText: string): Promise<void> {
-    await pressControl('Add a tip, the pay or an update');
-    await pressControl('Pay', 'radio');
+    await pressButton('Add a tip, the pay or an update');
+    await pressControl('radio', 'Pay');
     fireEvent.changeText(screen.getByLabelText('Amount'), amountText);
     fireEvent.changeText(screen.getByLabelText('Comment'), ' Plus tips ');
-    await pressControl('Post');
+    await pressButton('Post');
   }
 
   test('load a page at a time', async () => {
@@ -221,19 +214,19 @@ describe('comments', () => {
           ]),
     });
 
-    await pressControl('Show earlier comments');
+    await pressButton('Show earlier comments');
 
     expect(await screen.findByText('Second page')).toBeVisible();
   });
 
   test('a salary is sent with its period and the notice’s currency', async () => {
-    const {server} = await openNotice({user: profile});
-    server.onPost(COMMENTS_URL).reply(201, buildComment('Plus tips'));
+    const app = await openNotice({user: profile});
+    app.server.onPost(COMMENTS_URL).reply(201, buildComment('Plus tips'));
 
     await postSalary('2 400');
 
     await waitFor(() =>
-      expect(listSentBodies(server.history.post)).toEqual([
+      expect(listRequestBodies(app, 'post', COMMENTS_URL)).toEqual([
         {
           kind: 'salary',
           text: 'Plus tips',
@@ -261,7 +254,7 @@ describe('comments', () => {
 
     await postSalary('28.50');
     await screen.findByText(/^Not sent\. You have posted 30 comments today/);
-    await pressControl('Edit');
+    await pressButton('Edit');
 
     expect(await screen.findByDisplayValue('Plus tips')).toBeVisible();
   });
@@ -276,9 +269,9 @@ describe('comments', () => {
     });
     server.onPut('/blocks/author').reply(204);
 
-    await pressControl('Options for the comment by Réka');
-    await pressControl('Block author');
-    await pressControl('Block');
+    await pressButton('Options for the comment by Réka');
+    await pressButton('Block author');
+    await pressButton('Block');
 
     await waitFor(() =>
       expect(screen.queryByText('Rude')).not.toBeOnTheScreen(),

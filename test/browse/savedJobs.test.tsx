@@ -4,7 +4,8 @@ import type {Profile} from '@/api/generated/api';
 
 import {buildNotice, buildProfile} from '../support/fixtures';
 import {createTestApp, renderApp, type TestApp} from '../support/renderApp';
-import {findCard, pressControl, serveNotices} from './browseSteps';
+import {pressButton} from '../support/steps';
+import {findCard, serveNotices} from './browseSteps';
 
 const barista = buildNotice();
 const driver = buildNotice({id: 'driver', title: 'Driver'});
@@ -14,15 +15,15 @@ async function saveBarista(profile?: Profile): Promise<TestApp> {
   serveNotices(app, [barista, driver]);
   renderApp(app);
   fireEvent.press(await findCard(barista.title));
-  await pressControl('Save this job');
-  await pressControl('Back');
+  await pressButton('Save this job');
+  await pressButton('Back');
   return app;
 }
 
 test('a saved job shows its current status to a guest', async () => {
   serveNotices(await saveBarista(), [{...barista, status: 'Filled'}]);
 
-  await pressControl('Saved jobs');
+  await pressButton('Saved jobs');
 
   expect(await screen.findByText('Filled')).toBeOnTheScreen();
 });
@@ -30,7 +31,7 @@ test('a saved job shows its current status to a guest', async () => {
 test('a saved job says when its notice was removed', async () => {
   serveNotices(await saveBarista(), []);
 
-  await pressControl('Saved jobs');
+  await pressButton('Saved jobs');
 
   expect(await screen.findByText('No longer available')).toBeOnTheScreen();
 });
@@ -42,11 +43,11 @@ test('blocking a poster from another notice removes their saved job', async () =
     return [204];
   });
   fireEvent.press(await findCard(driver.title));
-  await pressControl('More options');
-  await pressControl('Block poster');
-  await pressControl('Block');
+  await pressButton('More options');
+  await pressButton('Block poster');
+  await pressButton('Block');
 
-  await pressControl('Saved jobs');
+  await pressButton('Saved jobs');
 
   expect(await screen.findByText('Nothing saved yet')).toBeOnTheScreen();
 });

@@ -4,12 +4,12 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {createGpsJpeg} from '../support/createGpsJpeg';
 import {readFormField} from '../support/FakeActionServer';
 import {createTestApp, renderApp} from '../support/renderApp';
+import {pressButton} from '../support/steps';
 import {
   createCaptureApp,
   listUploads,
   openCamera,
   photographSign,
-  pressButton,
   waitForValue,
 } from './captureSteps';
 

@@ -1,11 +1,11 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import type {Notice, OcrResult} from '@/api/generated/api';
 
 import {buildNotice, buildProfile} from '../support/fixtures';
 import type {MemoryDeviceOptions} from '../support/memoryDevice';
 import {createTestApp, type TestApp} from '../support/renderApp';
-import {TAB_ROLE} from '../support/tabRole';
+import {openTab, pressButton} from '../support/steps';
 
 const PROFILE = buildProfile();
 
@@ -32,12 +32,8 @@ export async function createCaptureApp(
   return app;
 }
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', {name, disabled: false}));
-}
-
 export async function openCamera(): Promise<void> {
-  fireEvent.press(await screen.findByRole(TAB_ROLE, {name: 'Snap a sign'}));
+  await openTab('Snap a sign');
 }
 
 export async function photographSign(): Promise<void> {
@@ -53,10 +49,6 @@ export async function waitForValue(
   await waitFor(() =>
     expect(screen.getByLabelText(label)).toHaveDisplayValue(value),
   );
-}
-
-export function typeText(label: string, text: string): void {
-  fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
 /** The multipart bodies of the app's requests to publish. */

@@ -3,14 +3,13 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {readFormField} from '../support/FakeActionServer';
 import {buildNotice} from '../support/fixtures';
 import {renderApp, type TestApp} from '../support/renderApp';
+import {fillField, pressButton} from '../support/steps';
 import {
   buildOwnNotice,
   createCaptureApp,
   listUploads,
   OCR_RESULT,
   photographSign,
-  pressButton,
-  typeText,
   waitForValue,
 } from './captureSteps';
 
@@ -25,7 +24,7 @@ async function typeBeforeRecognition(app: TestApp): Promise<void> {
   app.adapters.setOnline(false);
   renderApp(app);
   await photographSign();
-  typeText('Title', 'Head barista');
+  await fillField('Title', 'Head barista');
   act(() => app.adapters.setOnline(true));
   await waitForValue('Phone', '+36 30 123 4567');
 }
@@ -55,7 +54,7 @@ describe('Review', () => {
   test('an invalid phone number gets an inline error', async () => {
     await reviewSign(await createCaptureApp());
 
-    typeText('Phone', '06 70 123 456');
+    await fillField('Phone', '06 70 123 456');
     await pressButton('Publish');
 
     expect(
@@ -68,7 +67,7 @@ describe('Review', () => {
 
     for (const label of ['Phone 2', 'Phone 3']) {
       await pressButton('Add another phone number');
-      typeText(label, '06 30 765 4321');
+      await fillField(label, '06 30 765 4321');
     }
 
     await waitForValue('Phone 3', '06 30 765 4321');
@@ -82,7 +81,7 @@ describe('Review', () => {
     await photographSign();
     await screen.findByText('We couldn’t read it');
 
-    typeText('Title', 'Cook wanted');
+    await fillField('Title', 'Cook wanted');
     fireEvent.press(screen.getByRole('radio', {name: 'Kitchen'}));
     await pressButton('Publish');
 
@@ -110,7 +109,7 @@ describe('Review', () => {
   test('a Review in progress is offered again after the app is killed', async () => {
     const app = await createCaptureApp();
     await reviewSign(app);
-    typeText('Business name', 'Plum Café');
+    await fillField('Business name', 'Plum Café');
 
     screen.unmount();
     renderApp(app);
@@ -132,7 +131,7 @@ describe('Review', () => {
 
   test('Retake asks before it drops typed text', async () => {
     await reviewSign(await createCaptureApp());
-    typeText('Title', 'Head barista');
+    await fillField('Title', 'Head barista');
 
     await pressButton('Retake');
 
@@ -221,7 +220,7 @@ describe('editing a published notice', () => {
   test('sends only the changed fields', async () => {
     const {server} = await openEditForm();
 
-    typeText('Title', 'Head barista');
+    await fillField('Title', 'Head barista');
     await pressButton('Save');
 
     await screen.findByText('Changes saved');
@@ -233,7 +232,7 @@ describe('editing a published notice', () => {
   test('warns that a changed contact clears the open votes', async () => {
     await openEditForm();
 
-    typeText('Phone', '06 30 765 4321');
+    await fillField('Phone', '06 30 765 4321');
 
     expect(
       await screen.findByText('Saving clears 2 “Still open” votes.'),

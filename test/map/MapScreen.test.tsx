@@ -4,6 +4,7 @@ import type {ServerMessage} from '@/api/generated/api';
 
 import {BUDAPEST, buildNotice} from '../support/fixtures';
 import {createTestApp, renderApp, type TestApp} from '../support/renderApp';
+import {pressButton} from '../support/steps';
 import {TAB_ROLE} from '../support/tabRole';
 import {
   getMapRequests,
@@ -20,9 +21,6 @@ const cook = buildNotice({
   title: 'Cook wanted',
   category: 'kitchen',
 });
-
-const pressButton = async (name: string | RegExp): Promise<void> =>
-  fireEvent.press(await screen.findByRole('button', {name}));
 
 const getIcons = (app: TestApp): unknown[] =>
   getOverlayFeatures(app).map(({properties}): unknown => properties?.icon);
@@ -183,6 +181,22 @@ describe('pins', () => {
     sendMessages(app, {type: 'notice.active', noticeId: cook.id, notice: cook});
 
     await waitFor(() => expect(getIcons(app)).toEqual(['uncertain-kitchen']));
+  });
+
+  test('a live arrival survives the older reply of a search in flight', async () => {
+    const app = await renderMapScreen();
+    let sendReply: (() => void) | undefined;
+    app.server.onGet('/map').reply(async () => {
+      await new Promise<void>(resolve => (sendReply = resolve));
+      return [200, {pins: [barista], clusters: []}];
+    });
+    sendMessages(app, {type: 'resync'});
+    sendMessages(app, {type: 'notice.active', noticeId: cook.id, notice: cook});
+    await waitFor(() => expect(getIcons(app)).toHaveLength(1));
+
+    sendReply?.();
+
+    await waitFor(() => expect(getIcons(app)).toHaveLength(2));
   });
 
   test('a removed notice closes its preview card', async () => {

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import type {Feature} from 'geojson';
 
 import type {
@@ -10,7 +10,7 @@ import type {
 
 import type {MemoryDeviceOptions} from '../support/memoryDevice';
 import {createTestApp, renderApp, type TestApp} from '../support/renderApp';
-import {TAB_ROLE} from '../support/tabRole';
+import {openTab} from '../support/steps';
 
 interface MapScreenOptions {
   notices?: Notice[];
@@ -21,7 +21,7 @@ interface MapScreenOptions {
 }
 
 export async function openMapTab(): Promise<void> {
-  fireEvent.press(await screen.findByRole(TAB_ROLE, {name: 'Map'}));
+  await openTab('Map');
   await screen.findByTestId('map-view');
 }
 

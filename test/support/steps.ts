@@ -2,13 +2,21 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import type {ServerMessage} from '@/api/generated/api';
 
-import type {TestApp} from '../support/renderApp';
-import {TAB_ROLE} from '../support/tabRole';
+import type {TestApp} from './renderApp';
+import {TAB_ROLE} from './tabRole';
 
 type Method = 'post' | 'put' | 'patch' | 'delete';
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', {name}));
+/** Waits until the control is enabled. */
+export async function pressControl(
+  role: 'button' | 'radio' | 'checkbox',
+  name: string | RegExp,
+): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, {name, disabled: false}));
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressControl('button', name);
 }
 
 export async function openTab(name: string): Promise<void> {
