@@ -67,6 +67,8 @@ module.exports = {
       files: ['App.tsx', 'src/**'],
       excludedFiles: ['*.test.*'],
       rules: {
+        // Text outside a Text component is an error on a phone, not in a browser.
+        'react-native/no-raw-text': ['error', {skip: ['AppText']}],
         'import/no-restricted-paths': ['error', {zones: dependencyZones}],
       },
     },

@@ -6,4 +6,6 @@ export const browserLocale: DeviceLocaleAdapter = {
   getLanguageCodes: () => [getSettings().language],
   getRegion: () => getSettings().region,
   getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+  getDecimalSeparator: () =>
+    ['HU', 'PL'].includes(getSettings().region) ? ',' : '.',
 };

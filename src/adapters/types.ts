@@ -97,6 +97,8 @@ export interface DeviceLocaleAdapter {
   getRegion(): string;
   /** IANA name. */
   getTimeZone(): string;
+  /** The mark on the device's decimal keypad. */
+  getDecimalSeparator(): string;
 }
 
 export interface LocalNotification {

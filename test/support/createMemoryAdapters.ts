@@ -118,6 +118,8 @@ export function createMemoryAdapters(
       getLanguageCodes: () => device.languageCodes,
       getRegion: () => device.region,
       getTimeZone: () => device.timeZone,
+      getDecimalSeparator: () =>
+        ['HU', 'PL'].includes(device.region) ? ',' : '.',
     },
     notifications: {
       async display(notification) {

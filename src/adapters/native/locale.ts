@@ -1,4 +1,9 @@
-import {getCountry, getLocales, getTimeZone} from 'react-native-localize';
+import {
+  getCountry,
+  getLocales,
+  getNumberFormatSettings,
+  getTimeZone,
+} from 'react-native-localize';
 
 import type {DeviceLocaleAdapter} from '@/adapters/types';
 
@@ -6,4 +11,5 @@ export const nativeLocale: DeviceLocaleAdapter = {
   getLanguageCodes: () => getLocales().map(locale => locale.languageCode),
   getRegion: getCountry,
   getTimeZone,
+  getDecimalSeparator: () => getNumberFormatSettings().decimalSeparator,
 };
