@@ -3,13 +3,17 @@ import {
   type BottomSheetFooterProps,
   useBottomSheet,
 } from '@gorhom/bottom-sheet';
-import {useAtom} from 'jotai';
+import {useSetAtom} from 'jotai';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {DEFAULT_FILTERS, filtersAtom} from '@/atoms/filters';
+import {
+  clearContentFiltersAtom,
+  DEFAULT_FILTERS,
+  filtersAtom,
+} from '@/atoms/filters';
 import Button from '@/components/Button';
 
 interface FilterSheetFooterProps extends BottomSheetFooterProps {
@@ -24,14 +28,11 @@ export default function FilterSheetFooter({
   const {t} = useTranslation();
   const sheet = useBottomSheet();
   const insets = useSafeAreaInsets();
-  const [filters, setFilters] = useAtom(filtersAtom);
+  const setFilters = useSetAtom(filtersAtom);
+  const clearContentFilters = useSetAtom(clearContentFiltersAtom);
 
   const clearFilters = (): void =>
-    setFilters(
-      isDistanceHidden
-        ? {...DEFAULT_FILTERS, radiusKm: filters.radiusKm}
-        : DEFAULT_FILTERS,
-    );
+    isDistanceHidden ? clearContentFilters() : setFilters(DEFAULT_FILTERS);
 
   return (
     <BottomSheetFooter {...footerProps}>

@@ -4,7 +4,6 @@ import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {CommentKind, type NewComment} from '@/api/generated/api';
-import {languageAtom} from '@/atoms/preferences';
 import ActionBar from '@/components/ActionBar';
 import Button from '@/components/Button';
 import Chip from '@/components/Chip';
@@ -23,6 +22,7 @@ import {editCommentAtom, enqueueCommentAtom} from '@/offline/queue/actionAtoms';
 import {showToast} from '@/utils/showToast';
 
 import {createCommentSchema, createCommentValues} from './commentForm';
+import {useAmountLocale} from './hooks/useAmountLocale';
 import SalarySection from './sections/SalarySection';
 
 /** For a queued comment whose notice is no longer cached. */
@@ -35,7 +35,7 @@ export default function CommentFormScreen({
 }: RootScreenProps<'CommentForm'>): ReactElement {
   const {t} = useTranslation();
   const {noticeId, actionId} = route.params;
-  const language = useAtomValue(languageAtom);
+  const locale = useAmountLocale();
   const {data: notice} = useNotice(noticeId);
   const enqueueComment = useSetAtom(enqueueCommentAtom);
   const editComment = useSetAtom(editCommentAtom);
@@ -47,13 +47,13 @@ export default function CommentFormScreen({
     createCommentValues(
       queuedAction?.comment,
       notice?.currency ?? FALLBACK_CURRENCY,
-      language,
+      locale.language,
     ),
   );
   const {control, handleSubmit, formState} = useForm({
     defaultValues,
     resolver: useFormResolver(
-      useMemo(() => createCommentSchema(t, language), [language, t]),
+      useMemo(() => createCommentSchema(t, locale), [locale, t]),
     ),
   });
   const {dirtyFields, isSubmitting, isSubmitSuccessful} = formState;

@@ -5,7 +5,7 @@ import {CommentKind, type NewComment, SalaryPeriod} from '@/api/generated/api';
 import {createCommentBody} from '@/api/generated/validators';
 import type {Language} from '@/locales/languages';
 
-import {parseAmount} from './parseAmount';
+import {type AmountLocale, parseAmount} from './parseAmount';
 
 export interface CommentValues {
   kind: CommentKind;
@@ -17,7 +17,7 @@ export interface CommentValues {
 
 export function createCommentSchema(
   t: TFunction,
-  language: Language,
+  locale: AmountLocale,
 ): z.ZodType<NewComment, CommentValues> {
   const rules = createCommentBody.shape;
 
@@ -25,7 +25,7 @@ export function createCommentSchema(
     if (amountText.trim() === '') {
       return t('errors.field.required');
     }
-    const amount = parseAmount(amountText, language);
+    const amount = parseAmount(amountText, locale);
     if (amount === null) {
       return t('comments.form.amountInvalid');
     }
@@ -49,7 +49,7 @@ export function createCommentSchema(
       }
     })
     .transform(({kind, text, amountText, ...salary}): NewComment => {
-      const salaryAmount = parseAmount(amountText, language);
+      const salaryAmount = parseAmount(amountText, locale);
       return kind === 'salary' && salaryAmount !== null
         ? {kind, text, salaryAmount, ...salary}
         : {kind, text};

@@ -1,16 +1,15 @@
-import {useAtomValue} from 'jotai';
 import type {ReactElement} from 'react';
 import {type Control, useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {type NewComment, SalaryPeriod} from '@/api/generated/api';
-import {languageAtom} from '@/atoms/preferences';
 import Chip from '@/components/Chip';
 import ChipGroup from '@/components/form/ChipGroup';
 import ControlledTextField from '@/components/form/ControlledTextField';
 import {formatSalary} from '@/utils/formatSalary';
 
 import type {CommentValues} from '../commentForm';
+import {useAmountLocale} from '../hooks/useAmountLocale';
 import {parseAmount} from '../parseAmount';
 
 const COMMON_CURRENCIES = ['EUR', 'HUF', 'PLN', 'GBP'];
@@ -25,11 +24,11 @@ export default function SalarySection({
   defaultCurrency,
 }: SalarySectionProps): ReactElement {
   const {t, i18n} = useTranslation();
-  const language = useAtomValue(languageAtom);
+  const locale = useAmountLocale();
   const {field: period} = useController({control, name: 'salaryPeriod'});
   const {field: currency} = useController({control, name: 'currency'});
   const amountText = useWatch({control, name: 'amountText'});
-  const salaryAmount = parseAmount(amountText, language);
+  const salaryAmount = parseAmount(amountText, locale);
   // The hint shows how the typed amount was read.
   const hint =
     salaryAmount === null
