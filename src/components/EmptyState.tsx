@@ -1,6 +1,8 @@
 import type {FC, ReactElement} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import type {SvgProps} from 'react-native-svg';
+
+import {useIsShortScreen} from '@/hooks/useIsShortScreen';
 
 import AppText from './AppText';
 import Button, {type ButtonProps} from './Button';
@@ -28,8 +30,7 @@ export default function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps): ReactElement {
-  const {height: windowHeight} = useWindowDimensions();
-  const height = windowHeight < 700 ? 104 : 168;
+  const height = useIsShortScreen() ? 104 : 168;
   return (
     <View className="grow items-center justify-center gap-2 px-8 py-4">
       <View aria-hidden className="mb-1">

@@ -5,7 +5,7 @@ const fillParent = {flex: 1} as const;
 
 /**
  * Fills the rest of a screen, up to the keyboard. Its position is read relative
- * to its parent, which must be ScreenLayout. Forms use FormScrollView instead.
+ * to its parent, which must be SafeAreaScreen. Forms use FormScrollView instead.
  */
 export default function KeyboardAvoidingArea({
   children,

@@ -1,11 +1,10 @@
 import type {FC, ReactElement} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import type {SvgProps} from 'react-native-svg';
 
 import AppText from '@/components/AppText';
-
-const MIN_ILLUSTRATED_WINDOW_HEIGHT = 700;
+import {useIsShortScreen} from '@/hooks/useIsShortScreen';
 
 interface FormIntroProps {
   illustration: FC<SvgProps>;
@@ -19,11 +18,11 @@ export default function FormIntro({
   title,
   description,
 }: FormIntroProps): ReactElement {
-  const {height} = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   return (
     <View className="items-center gap-2 pb-1">
-      {height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && !isKeyboardVisible && (
+      {!isShortScreen && !isKeyboardVisible && (
         <View aria-hidden>
           <Illustration width={168} height={140} />
         </View>

@@ -6,8 +6,8 @@ import {useAdapters} from '@/adapters/AdaptersContext';
 import StorefrontIllustration from '@/assets/illustrations/storefront.svg';
 import AppText from '@/components/AppText';
 import Badge from '@/components/Badge';
+import SafeAreaScreen from '@/components/SafeAreaScreen';
 import ScreenHeader from '@/components/ScreenHeader';
-import ScreenLayout from '@/components/ScreenLayout';
 
 import AboutItem from './components/AboutItem';
 import {CREDITS} from './credits';
@@ -25,7 +25,7 @@ export default function AboutScreen(): ReactElement {
   const {t} = useTranslation();
   const {config} = useAdapters();
   return (
-    <ScreenLayout>
+    <SafeAreaScreen>
       <ScreenHeader title={t('settings.about.title')} />
       <ScrollView contentContainerClassName="gap-4 px-5 pb-6">
         <View className="items-center gap-2">
@@ -61,6 +61,6 @@ export default function AboutScreen(): ReactElement {
           />
         ))}
       </ScrollView>
-    </ScreenLayout>
+    </SafeAreaScreen>
   );
 }

@@ -5,8 +5,8 @@ import {listItems} from '@/api/paging';
 import ShieldIllustration from '@/assets/illustrations/shield.svg';
 import EmptyState from '@/components/EmptyState';
 import QueryList from '@/components/QueryList';
+import SafeAreaScreen from '@/components/SafeAreaScreen';
 import ScreenHeader from '@/components/ScreenHeader';
-import ScreenLayout from '@/components/ScreenLayout';
 
 import BlockedUserRow from './components/BlockedUserRow';
 import {useBlocks} from './hooks/useBlocks';
@@ -15,7 +15,7 @@ export default function BlockedUsersScreen(): ReactElement {
   const {t} = useTranslation();
   const query = useBlocks();
   return (
-    <ScreenLayout>
+    <SafeAreaScreen>
       <ScreenHeader title={t('settings.blocked.title')} />
       <QueryList
         query={query}
@@ -31,6 +31,6 @@ export default function BlockedUsersScreen(): ReactElement {
           />
         }
       />
-    </ScreenLayout>
+    </SafeAreaScreen>
   );
 }

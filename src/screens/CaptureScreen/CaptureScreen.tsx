@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 
 import CameraIllustration from '@/assets/illustrations/camera.svg';
 import {userIdAtom} from '@/atoms/session';
-import ScreenLayout from '@/components/ScreenLayout';
+import SafeAreaScreen from '@/components/SafeAreaScreen';
 import SignInInvitation from '@/components/SignInInvitation';
 
 import CameraSection from './sections/CameraSection';
@@ -17,18 +17,18 @@ export default function CaptureScreen(): ReactElement {
 
   if (isSignedIn) {
     return (
-      <ScreenLayout statusBarStyle="light-content" className="bg-black">
+      <SafeAreaScreen statusBarStyle="light-content" className="bg-black">
         <CameraSection isFocused={isFocused} />
-      </ScreenLayout>
+      </SafeAreaScreen>
     );
   }
   return (
-    <ScreenLayout safeEdges={['top']}>
+    <SafeAreaScreen safeEdges={['top']}>
       <SignInInvitation
         illustration={CameraIllustration}
         title={t('capture.guest.title')}
         description={t('capture.guest.description')}
       />
-    </ScreenLayout>
+    </SafeAreaScreen>
   );
 }

@@ -7,8 +7,8 @@ import CodeForm from '@/components/account/CodeForm';
 import {showSubmitError} from '@/components/form/showSubmitError';
 import SubmitBar from '@/components/form/SubmitBar';
 import {useFormResolver} from '@/components/form/useFormResolver';
+import SafeAreaScreen from '@/components/SafeAreaScreen';
 import ScreenHeader from '@/components/ScreenHeader';
-import ScreenLayout from '@/components/ScreenLayout';
 import {useBackButton} from '@/hooks/useBackButton';
 import {type SentCode, useEmailCode} from '@/hooks/useEmailCode';
 import {useNotice} from '@/hooks/useNotice';
@@ -80,7 +80,7 @@ export default function ClaimFormScreen({
   }
 
   return (
-    <ScreenLayout>
+    <SafeAreaScreen>
       <ScreenHeader title={t('claims.form.title')} onBack={closeCodeForm} />
       {sentCode === null ? (
         <>
@@ -110,6 +110,6 @@ export default function ClaimFormScreen({
         />
       )}
       <DiscardChangesSheet hasChanges={isDirty && !claim.isSuccess} />
-    </ScreenLayout>
+    </SafeAreaScreen>
   );
 }

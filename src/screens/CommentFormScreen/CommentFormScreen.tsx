@@ -11,8 +11,8 @@ import ChipGroup from '@/components/form/ChipGroup';
 import ControlledTextField from '@/components/form/ControlledTextField';
 import FormScrollView from '@/components/form/FormScrollView';
 import {useFormResolver} from '@/components/form/useFormResolver';
+import SafeAreaScreen from '@/components/SafeAreaScreen';
 import ScreenHeader from '@/components/ScreenHeader';
-import ScreenLayout from '@/components/ScreenLayout';
 import {COMMENT_KIND_ICONS} from '@/constant/commentKinds';
 import {useNotice} from '@/hooks/useNotice';
 import DiscardChangesSheet from '@/modals/DiscardChangesSheet';
@@ -75,7 +75,7 @@ export default function CommentFormScreen({
   };
 
   return (
-    <ScreenLayout>
+    <SafeAreaScreen>
       <ScreenHeader
         title={t(actionId ? 'comments.form.editTitle' : 'comments.form.title')}
       />
@@ -120,6 +120,6 @@ export default function CommentFormScreen({
           Boolean(dirtyFields.text || dirtyFields.amountText)
         }
       />
-    </ScreenLayout>
+    </SafeAreaScreen>
   );
 }

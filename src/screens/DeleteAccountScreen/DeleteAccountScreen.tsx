@@ -10,8 +10,8 @@ import AppText from '@/components/AppText';
 import FormScrollView from '@/components/form/FormScrollView';
 import SubmitBar from '@/components/form/SubmitBar';
 import TextField from '@/components/form/TextField';
+import SafeAreaScreen from '@/components/SafeAreaScreen';
 import ScreenHeader from '@/components/ScreenHeader';
-import ScreenLayout from '@/components/ScreenLayout';
 import {color} from '@/constant/theme';
 
 import {useDeleteAccount} from './hooks/useDeleteAccount';
@@ -29,7 +29,7 @@ export default function DeleteAccountScreen(): ReactElement {
   const [text, setText] = useState('');
   const word = t('settings.deleteAccount.word');
   return (
-    <ScreenLayout>
+    <SafeAreaScreen>
       <ScreenHeader title={t('settings.deleteAccount.title')} />
       <FormScrollView>
         <View className="gap-3 rounded-card bg-danger-tint p-4">
@@ -65,6 +65,6 @@ export default function DeleteAccountScreen(): ReactElement {
         isLoading={deletion.isPending}
         onPress={() => deletion.mutate()}
       />
-    </ScreenLayout>
+    </SafeAreaScreen>
   );
 }

@@ -2,8 +2,8 @@ import {type ReactElement, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import NameForm from '@/components/account/NameForm';
+import SafeAreaScreen from '@/components/SafeAreaScreen';
 import ScreenHeader from '@/components/ScreenHeader';
-import ScreenLayout from '@/components/ScreenLayout';
 import {useProfile} from '@/hooks/useProfile';
 import type {RootScreenProps} from '@/navigation/types';
 
@@ -14,13 +14,13 @@ export default function EditNameScreen({
   const {data: profile} = useProfile();
   const closeScreen = useCallback(() => navigation.goBack(), [navigation]);
   return (
-    <ScreenLayout>
+    <SafeAreaScreen>
       <ScreenHeader />
       <NameForm
         initialName={profile?.displayName ?? ''}
         submitLabel={t('common.save')}
         onSaved={closeScreen}
       />
-    </ScreenLayout>
+    </SafeAreaScreen>
   );
 }

@@ -8,8 +8,8 @@ import {userIdAtom} from '@/atoms/session';
 import EmptyState from '@/components/EmptyState';
 import ErrorState from '@/components/ErrorState';
 import ListSkeleton from '@/components/ListSkeleton';
+import SafeAreaScreen from '@/components/SafeAreaScreen';
 import ScreenHeader from '@/components/ScreenHeader';
-import ScreenLayout from '@/components/ScreenLayout';
 import {useNotice} from '@/hooks/useNotice';
 import type {RootScreenProps} from '@/navigation/types';
 import {getNoticePermissions} from '@/utils/noticeRules';
@@ -55,9 +55,9 @@ export default function EditNoticeScreen({
   }
 
   return (
-    <ScreenLayout>
+    <SafeAreaScreen>
       <ScreenHeader title={t('review.edit.title')} />
       {renderContent()}
-    </ScreenLayout>
+    </SafeAreaScreen>
   );
 }

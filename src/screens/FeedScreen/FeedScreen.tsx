@@ -5,7 +5,7 @@ import {filtersAtom} from '@/atoms/filters';
 import {originAtom} from '@/atoms/origin';
 import FilterChipRow from '@/components/filters/FilterChipRow';
 import OfflineBanner from '@/components/OfflineBanner';
-import ScreenLayout from '@/components/ScreenLayout';
+import SafeAreaScreen from '@/components/SafeAreaScreen';
 
 import OutboxAlert from './components/OutboxAlert';
 import {useFeed} from './hooks/useFeed';
@@ -20,7 +20,7 @@ export default function FeedScreen(): ReactElement {
   // Other filters or another city start at the top; a GPS move does not.
   const listKey = JSON.stringify([filters, cityName]);
   return (
-    <ScreenLayout safeEdges={[]} statusBarStyle="light-content">
+    <SafeAreaScreen safeEdges={[]} statusBarStyle="light-content">
       <HeaderSection />
       <FilterChipRow />
       <OfflineBanner
@@ -34,6 +34,6 @@ export default function FeedScreen(): ReactElement {
       ) : (
         <ListSection key={listKey} feed={feed} />
       )}
-    </ScreenLayout>
+    </SafeAreaScreen>
   );
 }

@@ -7,7 +7,7 @@ import {LeaderboardPeriod} from '@/api/generated/api';
 import TrophyIllustration from '@/assets/illustrations/trophy.svg';
 import {userIdAtom} from '@/atoms/session';
 import AppText from '@/components/AppText';
-import ScreenLayout from '@/components/ScreenLayout';
+import SafeAreaScreen from '@/components/SafeAreaScreen';
 import SegmentedControl from '@/components/SegmentedControl';
 import SignInInvitation from '@/components/SignInInvitation';
 
@@ -21,7 +21,7 @@ export default function LeaderboardScreen(): ReactElement {
   const [period, setPeriod] = useState<LeaderboardPeriod>('weekly');
   const title = t('common.tab.Leaderboard');
   return (
-    <ScreenLayout safeEdges={['top']}>
+    <SafeAreaScreen safeEdges={['top']}>
       <View className="gap-3 px-5 pb-1 pt-3">
         <AppText role="heading" variant="display">
           {title}
@@ -46,6 +46,6 @@ export default function LeaderboardScreen(): ReactElement {
           description={t('leaderboard.guest.description')}
         />
       )}
-    </ScreenLayout>
+    </SafeAreaScreen>
   );
 }

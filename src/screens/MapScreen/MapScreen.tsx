@@ -6,7 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {filtersAtom} from '@/atoms/filters';
 import {createCamera, MIN_ZOOM, STREET_ZOOM} from '@/components/maps/mapCamera';
 import MapFootnote from '@/components/maps/MapFootnote';
-import ScreenLayout from '@/components/ScreenLayout';
+import SafeAreaScreen from '@/components/SafeAreaScreen';
 import {type MapMarkers, useMapContent} from '@/hooks/useMapContent';
 
 import {useLivePins} from './hooks/useLivePins';
@@ -55,7 +55,7 @@ export default function MapScreen(): ReactElement {
   const visibleNoticeCount = countNotices(visibleMarkers);
 
   return (
-    <ScreenLayout safeEdges={[]}>
+    <SafeAreaScreen safeEdges={[]}>
       <NoticeMap
         markers={markers}
         visibleNoticeCount={visibleNoticeCount}
@@ -112,6 +112,6 @@ export default function MapScreen(): ReactElement {
         </View>
         <PinPreview selection={selection} />
       </View>
-    </ScreenLayout>
+    </SafeAreaScreen>
   );
 }

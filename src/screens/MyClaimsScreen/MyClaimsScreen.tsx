@@ -5,8 +5,8 @@ import {listItems} from '@/api/paging';
 import ClaimIllustration from '@/assets/illustrations/claim.svg';
 import EmptyState from '@/components/EmptyState';
 import QueryList from '@/components/QueryList';
+import SafeAreaScreen from '@/components/SafeAreaScreen';
 import ScreenHeader from '@/components/ScreenHeader';
-import ScreenLayout from '@/components/ScreenLayout';
 import type {RootScreenProps} from '@/navigation/types';
 
 import ClaimCard from './components/ClaimCard';
@@ -18,7 +18,7 @@ export default function MyClaimsScreen({
   const {t} = useTranslation();
   const query = useMyClaims();
   return (
-    <ScreenLayout>
+    <SafeAreaScreen>
       <ScreenHeader title={t('claims.title')} />
       <QueryList
         query={query}
@@ -38,6 +38,6 @@ export default function MyClaimsScreen({
           />
         }
       />
-    </ScreenLayout>
+    </SafeAreaScreen>
   );
 }

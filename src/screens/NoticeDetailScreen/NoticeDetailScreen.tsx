@@ -6,8 +6,8 @@ import ClosedIllustration from '@/assets/illustrations/closed.svg';
 import EmptyState from '@/components/EmptyState';
 import ErrorState from '@/components/ErrorState';
 import OfflineBanner from '@/components/OfflineBanner';
+import SafeAreaScreen from '@/components/SafeAreaScreen';
 import ScreenHeader from '@/components/ScreenHeader';
-import ScreenLayout from '@/components/ScreenLayout';
 import {useNotice} from '@/hooks/useNotice';
 import type {RootScreenProps} from '@/navigation/types';
 import {useRealtimeNotices} from '@/realtime/useRealtimeNotices';
@@ -61,9 +61,9 @@ export default function NoticeDetailScreen({
   };
 
   return (
-    <ScreenLayout>
+    <SafeAreaScreen>
       <ScreenHeader />
       <ScrollView contentContainerClassName="grow">{renderState()}</ScrollView>
-    </ScreenLayout>
+    </SafeAreaScreen>
   );
 }

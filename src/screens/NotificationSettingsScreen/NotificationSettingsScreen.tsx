@@ -6,8 +6,8 @@ import NotificationRadiusField from '@/components/account/NotificationRadiusFiel
 import ProfileGate from '@/components/account/ProfileGate';
 import PushSettingsCard from '@/components/account/PushSettingsCard';
 import CityPicker from '@/components/CityPicker';
+import SafeAreaScreen from '@/components/SafeAreaScreen';
 import ScreenHeader from '@/components/ScreenHeader';
-import ScreenLayout from '@/components/ScreenLayout';
 import {useBackButton} from '@/hooks/useBackButton';
 
 import {useSaveHome} from './hooks/useSaveHome';
@@ -22,7 +22,7 @@ export default function NotificationSettingsScreen(): ReactElement {
 
   if (isChoosingCity) {
     return (
-      <ScreenLayout>
+      <SafeAreaScreen>
         <ScreenHeader
           title={t('notifications.settings.home')}
           onBack={closeCityPicker}
@@ -33,11 +33,11 @@ export default function NotificationSettingsScreen(): ReactElement {
             closeCityPicker();
           }}
         />
-      </ScreenLayout>
+      </SafeAreaScreen>
     );
   }
   return (
-    <ScreenLayout>
+    <SafeAreaScreen>
       <ScreenHeader title={t('notifications.settings.title')} />
       <ProfileGate>
         {profile => (
@@ -51,6 +51,6 @@ export default function NotificationSettingsScreen(): ReactElement {
           </ScrollView>
         )}
       </ProfileGate>
-    </ScreenLayout>
+    </SafeAreaScreen>
   );
 }

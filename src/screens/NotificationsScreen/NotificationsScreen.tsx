@@ -10,8 +10,8 @@ import PushSettingsCard from '@/components/account/PushSettingsCard';
 import EmptyState from '@/components/EmptyState';
 import IconButton from '@/components/IconButton';
 import QueryList from '@/components/QueryList';
+import SafeAreaScreen from '@/components/SafeAreaScreen';
 import ScreenHeader from '@/components/ScreenHeader';
-import ScreenLayout from '@/components/ScreenLayout';
 import {getUnreadCount, useNotifications} from '@/hooks/useNotifications';
 import {useProfile} from '@/hooks/useProfile';
 import type {RootScreenProps} from '@/navigation/types';
@@ -43,7 +43,7 @@ export default function NotificationsScreen({
   }
 
   return (
-    <ScreenLayout>
+    <SafeAreaScreen>
       <ScreenHeader
         title={t('notifications.title')}
         trailing={
@@ -83,6 +83,6 @@ export default function NotificationsScreen({
           />
         }
       />
-    </ScreenLayout>
+    </SafeAreaScreen>
   );
 }

@@ -5,7 +5,7 @@ import {match} from 'ts-pattern';
 
 import {originAtom} from '@/atoms/origin';
 import AppText from '@/components/AppText';
-import ScreenLayout from '@/components/ScreenLayout';
+import SafeAreaScreen from '@/components/SafeAreaScreen';
 import {useBackButton} from '@/hooks/useBackButton';
 import type {LocateFailure} from '@/hooks/useLocateDevice';
 import {createCityOrigin} from '@/utils/createOrigin';
@@ -30,7 +30,7 @@ export default function OnboardingScreen(): ReactElement {
   useBackButton(step.name === 'slides' ? undefined : showPreviousStep);
 
   return (
-    <ScreenLayout>
+    <SafeAreaScreen>
       <View className="flex-row items-center justify-between px-5 py-1">
         <AppText variant="title" color="brand" className="font-extrabold">
           vitrina
@@ -54,6 +54,6 @@ export default function OnboardingScreen(): ReactElement {
           />
         ))
         .exhaustive()}
-    </ScreenLayout>
+    </SafeAreaScreen>
   );
 }

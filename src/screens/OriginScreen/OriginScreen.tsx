@@ -9,8 +9,8 @@ import {type Origin, originAtom} from '@/atoms/origin';
 import AppText from '@/components/AppText';
 import CityPicker from '@/components/CityPicker';
 import FieldError from '@/components/form/FieldError';
+import SafeAreaScreen from '@/components/SafeAreaScreen';
 import ScreenHeader from '@/components/ScreenHeader';
-import ScreenLayout from '@/components/ScreenLayout';
 import Touchable from '@/components/Touchable';
 import {color} from '@/constant/theme';
 import {useLocateDevice} from '@/hooks/useLocateDevice';
@@ -37,7 +37,7 @@ export default function OriginScreen({
     });
 
   return (
-    <ScreenLayout>
+    <SafeAreaScreen>
       <ScreenHeader title={t('onboarding.city.title')} />
       <CityPicker
         onSelect={city => selectOrigin(createCityOrigin(city))}
@@ -79,6 +79,6 @@ export default function OriginScreen({
         isVisible={failure === 'blocked'}
         onClose={locate.reset}
       />
-    </ScreenLayout>
+    </SafeAreaScreen>
   );
 }

@@ -6,8 +6,8 @@ import {ScrollView} from 'react-native';
 
 import OutboxIllustration from '@/assets/illustrations/outbox.svg';
 import EmptyState from '@/components/EmptyState';
+import SafeAreaScreen from '@/components/SafeAreaScreen';
 import ScreenHeader from '@/components/ScreenHeader';
-import ScreenLayout from '@/components/ScreenLayout';
 import {useIsOnline} from '@/hooks/useIsOnline';
 import type {RootScreenProps} from '@/navigation/types';
 import {draftsAtom, queuedActionsAtom} from '@/offline/outboxAtoms';
@@ -32,7 +32,7 @@ export default function OutboxScreen({
   const isEmpty = actions.length + drafts.length === 0;
 
   return (
-    <ScreenLayout>
+    <SafeAreaScreen>
       <ScreenHeader title={t('outbox.title')} />
       <ScrollView
         contentContainerClassName={isEmpty ? 'grow' : 'gap-6 px-5 pb-6 pt-2'}>
@@ -64,6 +64,6 @@ export default function OutboxScreen({
           ))}
         />
       </ScrollView>
-    </ScreenLayout>
+    </SafeAreaScreen>
   );
 }

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 
 import CodeForm from '@/components/account/CodeForm';
 import ProfileGate from '@/components/account/ProfileGate';
+import SafeAreaScreen from '@/components/SafeAreaScreen';
 import ScreenHeader from '@/components/ScreenHeader';
-import ScreenLayout from '@/components/ScreenLayout';
 import {useBackButton} from '@/hooks/useBackButton';
 import type {SentCode} from '@/hooks/useEmailCode';
 import {useProfile} from '@/hooks/useProfile';
@@ -26,7 +26,7 @@ export default function PasswordScreen({
   useBackButton(closeCodeForm);
 
   return (
-    <ScreenLayout>
+    <SafeAreaScreen>
       <ScreenHeader
         title={t(
           hasPassword ? 'settings.password.change' : 'settings.password.set',
@@ -60,6 +60,6 @@ export default function PasswordScreen({
           }}
         />
       )}
-    </ScreenLayout>
+    </SafeAreaScreen>
   );
 }

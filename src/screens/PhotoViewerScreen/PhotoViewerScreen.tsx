@@ -16,7 +16,7 @@ import {
 
 import AppText from '@/components/AppText';
 import IconButton from '@/components/IconButton';
-import ScreenLayout from '@/components/ScreenLayout';
+import SafeAreaScreen from '@/components/SafeAreaScreen';
 import {color} from '@/constant/theme';
 import type {RootScreenProps} from '@/navigation/types';
 
@@ -32,7 +32,7 @@ export default function PhotoViewerScreen({
   const {top} = useSafeAreaInsets();
   const {resolution, error} = useImageResolution({uri});
   return (
-    <ScreenLayout
+    <SafeAreaScreen
       safeEdges={[]}
       statusBarStyle="light-content"
       className="overflow-hidden bg-black">
@@ -71,6 +71,6 @@ export default function PhotoViewerScreen({
           onPress={() => navigation.goBack()}
         />
       </View>
-    </ScreenLayout>
+    </SafeAreaScreen>
   );
 }

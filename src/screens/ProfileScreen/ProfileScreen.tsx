@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import StorefrontIllustration from '@/assets/illustrations/storefront.svg';
 import {userIdAtom} from '@/atoms/session';
-import ScreenLayout from '@/components/ScreenLayout';
+import SafeAreaScreen from '@/components/SafeAreaScreen';
 import SignInInvitation from '@/components/SignInInvitation';
 import {useProfile} from '@/hooks/useProfile';
 
@@ -16,7 +16,7 @@ export default function ProfileScreen(): ReactElement {
   const userId = useAtomValue(userIdAtom);
   const {data: profile} = useProfile();
   return (
-    <ScreenLayout safeEdges={[]} statusBarStyle="light-content">
+    <SafeAreaScreen safeEdges={[]} statusBarStyle="light-content">
       <HeaderSection profile={profile} />
       {userId === null ? (
         <SignInInvitation
@@ -27,6 +27,6 @@ export default function ProfileScreen(): ReactElement {
       ) : (
         <SignsSection profile={profile} />
       )}
-    </ScreenLayout>
+    </SafeAreaScreen>
   );
 }

@@ -1,8 +1,8 @@
 import {useAtomValue} from 'jotai';
 import type {ReactElement} from 'react';
 
+import SafeAreaScreen from '@/components/SafeAreaScreen';
 import ScreenHeader from '@/components/ScreenHeader';
-import ScreenLayout from '@/components/ScreenLayout';
 import type {RootScreenProps} from '@/navigation/types';
 import {queuedActionsAtom} from '@/offline/outboxAtoms';
 import {publishedNoticeIdsAtom} from '@/offline/queue/activityAtoms';
@@ -46,9 +46,9 @@ export default function PublishResultScreen({
   }
 
   return (
-    <ScreenLayout>
+    <SafeAreaScreen>
       <ScreenHeader />
       {renderSection()}
-    </ScreenLayout>
+    </SafeAreaScreen>
   );
 }

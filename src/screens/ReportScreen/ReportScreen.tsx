@@ -11,8 +11,8 @@ import FormScrollView from '@/components/form/FormScrollView';
 import {showSubmitError} from '@/components/form/showSubmitError';
 import SubmitBar from '@/components/form/SubmitBar';
 import {useFormResolver} from '@/components/form/useFormResolver';
+import SafeAreaScreen from '@/components/SafeAreaScreen';
 import ScreenHeader from '@/components/ScreenHeader';
-import ScreenLayout from '@/components/ScreenLayout';
 import DiscardChangesSheet from '@/modals/DiscardChangesSheet';
 import type {RootScreenProps} from '@/navigation/types';
 import {showToast} from '@/utils/showToast';
@@ -55,7 +55,7 @@ export default function ReportScreen({
   );
 
   return (
-    <ScreenLayout>
+    <SafeAreaScreen>
       <ScreenHeader title={t(`reports.title.${route.params.targetType}`)} />
       <FormScrollView>
         <ReasonPicker
@@ -84,6 +84,6 @@ export default function ReportScreen({
         onPress={() => void submitReport()}
       />
       <DiscardChangesSheet hasChanges={note.trim() !== '' && !isSuccess} />
-    </ScreenLayout>
+    </SafeAreaScreen>
   );
 }

@@ -2,8 +2,8 @@ import {useAtomValue} from 'jotai';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import SafeAreaScreen from '@/components/SafeAreaScreen';
 import ScreenHeader from '@/components/ScreenHeader';
-import ScreenLayout from '@/components/ScreenLayout';
 import type {RootScreenProps} from '@/navigation/types';
 import {draftsAtom} from '@/offline/outboxAtoms';
 
@@ -17,9 +17,9 @@ export default function ReviewScreen({
     ({id}) => id === route.params.draftId,
   );
   return (
-    <ScreenLayout>
+    <SafeAreaScreen>
       <ScreenHeader title={t('review.title')} />
       {draft && <DraftForm key={draft.id} draft={draft} />}
-    </ScreenLayout>
+    </SafeAreaScreen>
   );
 }

@@ -9,8 +9,8 @@ import {savedNoticesAtom} from '@/atoms/savedNotices';
 import EmptyState from '@/components/EmptyState';
 import NoticeSeparator from '@/components/notice/NoticeSeparator';
 import OfflineBanner from '@/components/OfflineBanner';
+import SafeAreaScreen from '@/components/SafeAreaScreen';
 import ScreenHeader from '@/components/ScreenHeader';
-import ScreenLayout from '@/components/ScreenLayout';
 import type {RootScreenProps} from '@/navigation/types';
 
 import SavedRow from './components/SavedRow';
@@ -23,7 +23,7 @@ export default function SavedScreen({
   const savedNotices = useAtomValue(savedNoticesAtom);
   const sync = useSavedNoticeSync(savedNotices);
   return (
-    <ScreenLayout>
+    <SafeAreaScreen>
       <ScreenHeader title={t('feed.saved.title')} />
       {savedNotices.length === 0 ? (
         <ScrollView contentContainerClassName="grow">
@@ -54,6 +54,6 @@ export default function SavedScreen({
           />
         </>
       )}
-    </ScreenLayout>
+    </SafeAreaScreen>
   );
 }

@@ -9,7 +9,7 @@ import BrandHeader from '@/components/BrandHeader';
 import FilterChipRow from '@/components/filters/FilterChipRow';
 import IconButton from '@/components/IconButton';
 import KeyboardAvoidingArea from '@/components/KeyboardAvoidingArea';
-import ScreenLayout from '@/components/ScreenLayout';
+import SafeAreaScreen from '@/components/SafeAreaScreen';
 import SearchField from '@/components/SearchField';
 import type {RootScreenProps} from '@/navigation/types';
 
@@ -29,7 +29,7 @@ export default function SearchScreen({
   const searchText = text.replace(LONE_SURROGATES, '').trim();
 
   return (
-    <ScreenLayout safeEdges={['bottom']} statusBarStyle="light-content">
+    <SafeAreaScreen safeEdges={['bottom']} statusBarStyle="light-content">
       <BrandHeader>
         <View className="-ml-3 flex-row items-center gap-1 pt-1">
           <IconButton
@@ -58,6 +58,6 @@ export default function SearchScreen({
           <ResultsSection searchText={searchText} />
         )}
       </KeyboardAvoidingArea>
-    </ScreenLayout>
+    </SafeAreaScreen>
   );
 }

@@ -11,8 +11,8 @@ import {ScrollView} from 'react-native';
 import {userIdAtom} from '@/atoms/session';
 import AppText from '@/components/AppText';
 import MenuRow from '@/components/MenuRow';
+import SafeAreaScreen from '@/components/SafeAreaScreen';
 import ScreenHeader from '@/components/ScreenHeader';
-import ScreenLayout from '@/components/ScreenLayout';
 import {useProfile} from '@/hooks/useProfile';
 import type {RootScreenProps} from '@/navigation/types';
 
@@ -27,7 +27,7 @@ export default function SettingsScreen({
   const isSignedIn = useAtomValue(userIdAtom) !== null;
   const {data: profile} = useProfile();
   return (
-    <ScreenLayout>
+    <SafeAreaScreen>
       <ScreenHeader title={t('settings.title')} />
       <ScrollView contentContainerClassName="pb-4">
         <PreferencesSection />
@@ -81,6 +81,6 @@ export default function SettingsScreen({
           </AppText>
         )}
       </ScrollView>
-    </ScreenLayout>
+    </SafeAreaScreen>
   );
 }

@@ -4,8 +4,8 @@ import {match} from 'ts-pattern';
 
 import CodeForm from '@/components/account/CodeForm';
 import NameForm from '@/components/account/NameForm';
+import SafeAreaScreen from '@/components/SafeAreaScreen';
 import ScreenHeader from '@/components/ScreenHeader';
-import ScreenLayout from '@/components/ScreenLayout';
 import {useBackButton} from '@/hooks/useBackButton';
 import type {SentCode} from '@/hooks/useEmailCode';
 import {type Credentials, useSignIn} from '@/hooks/useSignIn';
@@ -48,7 +48,7 @@ export default function SignInScreen(): ReactElement {
   useBackButton(returnToEmail);
 
   return (
-    <ScreenLayout>
+    <SafeAreaScreen>
       <ScreenHeader onBack={returnToEmail} />
       {match(step)
         .with({name: 'email'}, ({email}) => (
@@ -86,6 +86,6 @@ export default function SignInScreen(): ReactElement {
           />
         ))
         .exhaustive()}
-    </ScreenLayout>
+    </SafeAreaScreen>
   );
 }

@@ -3,7 +3,7 @@ import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {Notice} from '@/api/generated/api';
-import ScreenLayout from '@/components/ScreenLayout';
+import SafeAreaScreen from '@/components/SafeAreaScreen';
 import {isPublic} from '@/utils/noticeRules';
 
 import CommentsSection from './CommentsSection';
@@ -34,7 +34,7 @@ export default function ContentSection({
   const [isPastPhoto, setIsPastPhoto] = useState(false);
   const photoEndOffset = photoHeight - OVERLAP - top - TOOLBAR_HEIGHT;
   return (
-    <ScreenLayout
+    <SafeAreaScreen
       safeEdges={['bottom']}
       statusBarStyle={isPastPhoto ? 'dark-content' : 'light-content'}>
       <ToolbarSection notice={notice} isOpaque={isPastPhoto} />
@@ -57,6 +57,6 @@ export default function ContentSection({
         </View>
       </ScrollView>
       {notice.status === 'Active' && <ContactBarSection notice={notice} />}
-    </ScreenLayout>
+    </SafeAreaScreen>
   );
 }

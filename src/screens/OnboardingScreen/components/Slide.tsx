@@ -3,8 +3,7 @@ import {ScrollView, useWindowDimensions, View} from 'react-native';
 import type {SvgProps} from 'react-native-svg';
 
 import AppText from '@/components/AppText';
-
-const SHORT_SCREEN_HEIGHT = 700;
+import {useIsShortScreen} from '@/hooks/useIsShortScreen';
 
 interface SlideProps {
   illustration: FC<SvgProps>;
@@ -18,7 +17,7 @@ export default function Slide({
   description,
 }: SlideProps): ReactElement {
   const {width, height} = useWindowDimensions();
-  const isShort = height < SHORT_SCREEN_HEIGHT;
+  const isShort = useIsShortScreen();
   return (
     <ScrollView contentContainerClassName="grow items-center justify-center gap-3 px-6 py-2">
       <View aria-hidden className={isShort ? undefined : 'mb-4'}>

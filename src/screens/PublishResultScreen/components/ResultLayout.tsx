@@ -1,17 +1,13 @@
 import type {LucideIcon} from 'lucide-react-native';
 import type {ReactElement, ReactNode} from 'react';
-import {
-  ActivityIndicator,
-  ScrollView,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import {ActivityIndicator, ScrollView, View} from 'react-native';
 
 import type {Category} from '@/api/generated/api';
 import ActionBar from '@/components/ActionBar';
 import AppText from '@/components/AppText';
 import NoticeThumbnail from '@/components/notice/NoticeThumbnail';
 import {color, floatingShadow} from '@/constant/theme';
+import {useIsShortScreen} from '@/hooks/useIsShortScreen';
 
 interface ResultLayoutProps {
   photoUri: string | null;
@@ -35,7 +31,7 @@ export default function ResultLayout({
   children,
   actions,
 }: ResultLayoutProps): ReactElement {
-  const photoSize = useWindowDimensions().height < 700 ? 96 : 168;
+  const photoSize = useIsShortScreen() ? 96 : 168;
   const haloSize = photoSize * 1.5;
   return (
     <>

@@ -5,7 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {mergeClassNames} from '@/utils/mergeClassNames';
 
-interface ScreenLayoutProps {
+interface SafeAreaScreenProps {
   children: ReactNode;
   /** Edges to keep clear. Omit one that a header, photo or tab bar covers. */
   safeEdges?: readonly ('top' | 'bottom')[];
@@ -14,12 +14,12 @@ interface ScreenLayoutProps {
 }
 
 /** Wraps every screen: safe areas and the status bar. */
-export default function ScreenLayout({
+export default function SafeAreaScreen({
   children,
   safeEdges = ['top', 'bottom'],
   statusBarStyle = 'dark-content',
   className,
-}: ScreenLayoutProps): ReactElement {
+}: SafeAreaScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const paddingTop = safeEdges.includes('top') ? insets.top : 0;
