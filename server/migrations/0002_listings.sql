@@ -29,6 +29,9 @@ CREATE TABLE listings (
 ) WITH (autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01);
 CREATE INDEX listings_poster_index ON listings (poster_id);
 CREATE INDEX listings_location_index ON listings USING gist (location, created_at) INCLUDE (notice_id, poster_id, category);
+-- For a filter on the category. With box(location), a query names the index that it means; the planner rates both alike.
+CREATE INDEX listings_category_index ON listings USING gist (category, box(location), created_at)
+INCLUDE (notice_id, poster_id, location);
 
 -- Serializes the writers of listings and of its rollups. A transaction takes it after all of its other locks.
 CREATE FUNCTION lock_listings() RETURNS void

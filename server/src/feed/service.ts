@@ -4,7 +4,7 @@ import {createNoticeFilter} from '../notices/filters.js';
 import type {NoticeList} from '../notices/schemas.js';
 import {serializeNotice} from '../notices/serialization.js';
 import {runSearch} from '../search/service.js';
-import {findFeedRows, findMatchingRows} from './repository.js';
+import {findFeedRows} from './repository.js';
 import type {FeedQuery} from './schemas.js';
 
 export async function listNotices(
@@ -22,7 +22,7 @@ export async function listNotices(
   };
   const rows = query.q
     ? await runSearch(pool, query.q, tsquery =>
-        findMatchingRows(pool, criteria, tsquery),
+        findFeedRows(pool, criteria, tsquery),
       )
     : await findFeedRows(pool, criteria);
   return createPage(rows, row => serializeNotice(dependencies, row));

@@ -15,7 +15,7 @@ export function createNoticeFilter(
     createdSince: maxAgeHours
       ? addMilliseconds(now, -maxAgeHours * HOUR_MS)
       : new Date(0),
-    categories: categories?.length ? categories : CATEGORIES,
+    categories: categories?.length ? [...new Set(categories)] : CATEGORIES,
   };
 }
 

@@ -153,6 +153,26 @@ describe('filters', () => {
 });
 
 describe('paging', () => {
+  test('merges the selected categories, each once', async () => {
+    await createNoticeSeries(server, {
+      count: 30,
+      category: 'care',
+      intervalMs: 2,
+    });
+    await createNoticeSeries(server, {
+      count: 30,
+      category: 'office',
+      intervalMs: 3,
+    });
+    const expected = await server.query(
+      'SELECT id FROM notices ORDER BY created_at DESC, id DESC',
+    );
+
+    expect(
+      await listFeed(server, {categories: ['care', 'office', 'care']}),
+    ).toMatchObject(expected);
+  });
+
   test.each([
     ['distinct times', 1],
     ['one time', 0],
