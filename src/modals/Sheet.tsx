@@ -108,6 +108,8 @@ export default function Sheet({
     }
   };
 
+  const paddingBottom = hasFooter ? 0 : insets.bottom + 12;
+
   return (
     <BottomSheetModal
       ref={modalRef}
@@ -128,7 +130,7 @@ export default function Sheet({
           aria-modal={!hasFooter}
           aria-label={title}
           onAccessibilityEscape={onClose}
-          style={{paddingBottom: hasFooter ? 0 : insets.bottom + 12}}>
+          style={{paddingBottom}}>
           <AppText role="heading" variant="title" className="px-5 pb-3 pt-2">
             {title}
           </AppText>
