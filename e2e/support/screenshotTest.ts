@@ -17,7 +17,7 @@ async function scaleText(page: Page, fontScale: number): Promise<void> {
   await page.evaluate(scale => {
     const elements = [
       ...document.querySelectorAll<HTMLElement>(
-        '[dir=auto]:not([data-scaled])',
+        ':is([dir=auto], [dir=auto] > span):not([data-scaled])',
       ),
     ].filter(element => !element.closest('[role=tab], [aria-hidden=true]'));
     for (const element of elements) {

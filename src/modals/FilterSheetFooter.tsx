@@ -47,7 +47,7 @@ export default function FilterSheetFooter({
         <Button
           label={t('feed.filters.apply')}
           onPress={() => sheet.close()}
-          className="flex-1"
+          className="flex-1 px-2"
         />
       </View>
     </BottomSheetFooter>

@@ -15,7 +15,7 @@ export default {
   signIn: 'Bejelentkezés',
   noConnection: 'Nincs kapcsolat',
   loadFailed: 'Nem sikerült betölteni',
-  searchPlaceholder: 'Keress állást vagy üzletet',
+  searchPlaceholder: 'Állás vagy üzlet',
   unnamedUser: 'Állásvadász',
   xpGain: '+{{points}} XP',
   tab: {

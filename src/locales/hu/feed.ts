@@ -7,7 +7,7 @@ export default {
   empty: 'A közelben még senki nem talált állást – légy te az első.',
   filteredEmpty: 'A közelben nincs a szűrőknek megfelelő állás.',
   snapSign: 'Hirdetés fotózása',
-  widen: 'Keresés {{radius}} távolságig',
+  widen: 'Tágabb kör: {{radius}}',
   clearFilters: 'Szűrők törlése',
   loadMore: 'További állások betöltése',
   newJobs_one: '{{count}} új állás',

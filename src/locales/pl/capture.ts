@@ -11,9 +11,9 @@ export default {
   gallery: 'Wybierz z galerii',
   flashOn: 'Włącz lampę błyskową',
   flashOff: 'Wyłącz lampę błyskową',
-  frameHint: 'Zmieść całe ogłoszenie w kadrze',
+  frameHint: 'Obejmij całe ogłoszenie',
   location: {
-    found: 'Lokalizacja ustalona',
+    found: 'Mamy lokalizację',
     approximate: 'Przybliżona lokalizacja',
     searching: 'Ustalamy lokalizację…',
     missing: 'Brak sygnału GPS',

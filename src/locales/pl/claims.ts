@@ -29,7 +29,7 @@ export default {
     title: 'Nie masz jeszcze wniosków',
     description:
       'Któreś ogłoszenie jest Twoje? Otwórz je i wybierz z menu „Przejmij ogłoszenie”, aby je zweryfikować.',
-    action: 'Znajdź swoje ogłoszenie',
+    action: 'Znajdź ogłoszenie',
   },
   state: {Pending: 'Oczekuje', Approved: 'Przyjęty', Rejected: 'Odrzucony'},
   explanation: {

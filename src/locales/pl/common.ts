@@ -15,13 +15,13 @@ export default {
   signIn: 'Zaloguj się',
   noConnection: 'Brak połączenia',
   loadFailed: 'Nie udało się wczytać',
-  searchPlaceholder: 'Szukaj pracy lub firmy',
+  searchPlaceholder: 'Praca lub firma',
   unnamedUser: 'Łowca ogłoszeń',
   xpGain: '+{{points}} XP',
   tab: {
     Feed: 'Oferty',
     Map: 'Mapa',
-    Capture: 'Sfotografuj ogłoszenie',
+    Capture: 'Dodaj ogłoszenie',
     Leaderboard: 'Ranking',
     Profile: 'Profil',
   },
@@ -84,7 +84,7 @@ export default {
     camera: {
       title: 'Brak dostępu do aparatu',
       description:
-        'Zezwól na dostęp do aparatu w ustawieniach telefonu, aby fotografować ogłoszenia. Nadal możesz wybrać zdjęcie z galerii.',
+        'Zezwól na dostęp w ustawieniach telefonu albo wybierz zdjęcie z galerii.',
     },
     location: {
       title: 'Brak dostępu do lokalizacji',

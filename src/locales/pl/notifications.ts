@@ -25,8 +25,8 @@ export default {
     claimRejected: 'Twój wniosek został odrzucony',
   },
   push: {
-    pushNearby: 'Powiadamiaj o ofertach w pobliżu',
-    pushReplies: 'Powiadamiaj o odpowiedziach',
+    pushNearby: 'Nowe oferty w pobliżu',
+    pushReplies: 'Nowe odpowiedzi',
     granted: 'Najwyżej 5 powiadomień push dziennie, gdy Vitrina jest otwarta.',
     requestable: 'Po włączeniu telefon poprosi o zgodę.',
     blocked:

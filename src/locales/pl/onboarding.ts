@@ -21,7 +21,7 @@ export default {
     confirm: {
       title: 'Sprawdź, co jest aktualne',
       description:
-        'Sąsiedzi potwierdzają oferty i podpowiadają, ile można zarobić. Pomagaj i zbieraj punkty.',
+        'Sąsiedzi potwierdzają oferty i podają stawki. Pomagaj i zbieraj punkty.',
     },
   },
   location: {
@@ -36,7 +36,7 @@ export default {
       'Nie udało się ustalić lokalizacji. Sprawdź, czy jest włączona, lub wybierz miasto.',
   },
   city: {
-    title: 'Gdzie szukasz pracy?',
+    title: 'Gdzie szukasz?',
     description:
       'Pokażemy oferty wokół centrum miasta. Możesz to zmienić w każdej chwili.',
     search: 'Szukaj miasta',

@@ -14,11 +14,11 @@ export default {
       description: 'W tym czasie możesz już pisać.',
     },
     read: {
-      title: 'Tekst odczytany',
-      description: 'Porównaj dane kontaktowe ze zdjęciem.',
+      title: 'Odczytano',
+      description: 'Porównaj dane ze zdjęciem.',
     },
     readWithoutContacts: {
-      title: 'Tekst odczytany',
+      title: 'Odczytano',
       description: 'Brak danych kontaktowych. Jeśli je widzisz, wpisz.',
     },
     noText: {
@@ -103,7 +103,7 @@ export default {
   },
   result: {
     done: 'Gotowe',
-    snapAnother: 'Sfotografuj kolejne',
+    snapAnother: 'Dodaj kolejne',
     uploading: {
       title: 'Wysyłamy…',
       description: 'Możesz opuścić ten ekran, a my dokończymy wysyłanie.',

@@ -14,7 +14,7 @@ export default function UnreadBar({count}: {count: number}): ReactElement {
   const markRead = useMarkNotificationsRead();
   return (
     <View className="flex-row items-center justify-between gap-3 pt-1">
-      <AppText variant="label" color="secondary">
+      <AppText variant="label" color="secondary" className="shrink-0">
         {t('notifications.unreadCount', {count})}
       </AppText>
       <Button
