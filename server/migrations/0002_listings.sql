@@ -95,8 +95,9 @@ RETURN array_to_tsvector(ARRAY(
 
 -- Returns the counterparts of a query for every pair of bands in an area. A phrase becomes a conjunction,
 -- so the caller must also test the original query. area[1] is the lower left corner.
+-- Not IMMUTABLE, or the planner would evaluate it even for a search that never needs it.
 CREATE FUNCTION localize_query(query tsquery, area box) RETURNS tsquery[]
-LANGUAGE sql IMMUTABLE PARALLEL SAFE
+LANGUAGE sql STABLE PARALLEL SAFE
 RETURN ARRAY(
   SELECT regexp_replace(replace(query::text, '<->', '&'), '''([^'']+)''', format('''%s,%s,\1''', x, y), 'g')::tsquery
   FROM generate_series(get_search_band((area[1])[0]), get_search_band((area[0])[0])) x,

@@ -62,7 +62,7 @@ const SCANS = {
 } satisfies Record<string, Scan>;
 
 /** Makes a scan a nearest-neighbour search on the time, whose cost follows `rowCount` and not the density of the area. */
-function limitToNewest(rowCount: number): string {
+function limitToNewest(rowCount: number | string): string {
   return `ORDER BY age FETCH FIRST ${rowCount} ROWS WITH TIES`;
 }
 
@@ -77,10 +77,13 @@ function buildFeed(scan: Scan): string {
   return buildPage(scan(limitToNewest(ROW_COUNT)));
 }
 
+// At the antimeridian or a pole the box spans thousands of the word index's bands, so every listing counts as recent.
+const RECENT_COUNT = `(CASE WHEN $4::float8 - $2::float8 > 3 THEN 1e9 ELSE ${RECENT_LISTING_COUNT} END)`;
+
 /** A frequent word soon fills the page from the newest listings, and a rare one is cheap to find in the word index. */
 function buildSearch(scan: Scan): string {
-  const recentLimit = limitToNewest(RECENT_LISTING_COUNT);
-  const sample = scan(`LIMIT ${RECENT_LISTING_COUNT + 1}`);
+  const recentLimit = limitToNewest(RECENT_COUNT);
+  const sample = scan(`LIMIT ${RECENT_COUNT} + 1`);
   return buildPage(`
     WITH recent_match AS (
       SELECT notice_id, created_at FROM (SELECT * FROM (${scan(
@@ -97,7 +100,7 @@ function buildSearch(scan: Scan): string {
       OFFSET 0 -- Keeps the planner from adding a scan of another index.
     ) indexed_match
     WHERE (SELECT count(*) FROM recent_match) < ${ROW_COUNT}
-      AND EXISTS (SELECT FROM (${sample}) listing OFFSET ${RECENT_LISTING_COUNT})
+      AND EXISTS (SELECT FROM (${sample}) listing OFFSET ${RECENT_COUNT})
       AND ${MEETS_CRITERIA} AND search_vector @@ $13`);
 }
 
