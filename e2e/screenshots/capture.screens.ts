@@ -258,7 +258,7 @@ test('duplicate and outbox', async ({server, openPhone, captureScreen, t}) => {
   await pressButton(page, t('common.back'));
   await page.getByRole('tab', {name: t('common.tab.Profile')}).click();
   await page
-    .getByText(t('profile.signs.unsent.queued'))
+    .getByText(t('profile.signs.unsent.queued'), {exact: true})
     .evaluate(badge => badge.scrollIntoView({block: 'center'}));
   await captureScreen(page, 'profile-unsent-signs');
 

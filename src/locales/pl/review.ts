@@ -6,7 +6,7 @@ export default {
   publish: 'Opublikuj',
   checkPin: 'Sprawdź pinezkę i ponownie dotknij „Opublikuj”.',
   retake: 'Nowe zdjęcie',
-  readAgain: 'Odczytaj ponownie',
+  readAgain: 'Ponów odczyt',
   zoomPhoto: 'Powiększ zdjęcie',
   recognition: {
     reading: {
@@ -121,11 +121,11 @@ export default {
     refused: {
       title: 'Jeszcze nieopublikowane',
       fix: 'Popraw dane',
-      kept: 'Ogłoszenie czeka w Skrzynce nadawczej w Twoim profilu.',
+      kept: 'Ogłoszenie czeka w Skrzynce nadawczej.',
     },
     live: {
-      title: 'Ogłoszenie jest już widoczne',
-      description: 'Osoby szukające pracy w okolicy już je widzą. Dziękujemy!',
+      title: 'Opublikowano',
+      description: 'Osoby w okolicy już je widzą. Dziękujemy!',
       xp: '+{{points}} XP za dodanie',
       open: 'Zobacz ogłoszenie',
     },

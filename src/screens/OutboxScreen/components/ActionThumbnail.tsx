@@ -23,7 +23,7 @@ export default function ActionThumbnail({
   }
   const Icon = action.type === 'vote' ? voteIcons[action.value] : MessageSquare;
   return (
-    <View className="size-16 items-center justify-center rounded-input bg-brand-tint">
+    <View className="size-12 items-center justify-center rounded-input bg-brand-tint">
       <Icon size={24} color={color.brand} />
     </View>
   );

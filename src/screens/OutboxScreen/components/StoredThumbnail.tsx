@@ -14,5 +14,5 @@ export default function StoredThumbnail({
   category,
 }: StoredThumbnailProps): ReactElement {
   const uri = useStoredPhoto(ownerId);
-  return <NoticeThumbnail uri={uri} category={category ?? 'other'} size={64} />;
+  return <NoticeThumbnail uri={uri} category={category ?? 'other'} size={48} />;
 }
