@@ -39,6 +39,7 @@ const events = pins.slice(0, EVENT_COUNT).map(
     status: index === EVENT_COUNT - 1 ? 'Filled' : 'Active',
     openVotes: 1,
     filledVotes: 0,
+    myVote: null,
     lastConfirmedAt: null,
   }),
 );

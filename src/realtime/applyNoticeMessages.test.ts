@@ -1,6 +1,6 @@
 import {QueryClient, type QueryKey} from '@tanstack/react-query';
 
-import type {Notice} from '@/api/generated/api';
+import type {Notice, VoteChangedMessage} from '@/api/generated/api';
 import {
   getFeedKey,
   getNoticeKey,
@@ -8,6 +8,7 @@ import {
   type NoticePages,
 } from '@/api/noticeKeys';
 import {listItems} from '@/api/paging';
+import {applyVote} from '@/utils/noticeRules';
 
 import {BUDAPEST, buildNotice} from '../../test/support/fixtures';
 import {applyNoticeMessages, type NoticeMessage} from './applyNoticeMessages';
@@ -43,12 +44,13 @@ const createArrival = (overrides: Partial<Notice> = {}): NoticeMessage => ({
 const createVoteChange = (
   noticeId: string,
   status: Notice['status'] = 'Active',
-): NoticeMessage => ({
+): VoteChangedMessage => ({
   type: 'vote.changed',
   noticeId,
   status,
   openVotes: 5,
   filledVotes: 0,
+  myVote: null,
   lastConfirmedAt: null,
 });
 
@@ -145,4 +147,15 @@ test('blocking drops the poster’s notices before any refetch', () => {
   purgeBlockedUser(queryClient, 'other poster');
 
   expect(listIds()).toEqual(['newer']);
+});
+
+test('a queued vote is not counted twice when its event precedes its reply', () => {
+  applyNoticeMessages(queryClient, [
+    {...createVoteChange('newer'), openVotes: 1, myVote: 'open'},
+  ]);
+
+  const openVoteCounts = listNotices()
+    .filter(({id}) => id === 'newer')
+    .map(notice => applyVote(notice, 'open').openVotes);
+  expect(openVoteCounts).toEqual([1]);
 });

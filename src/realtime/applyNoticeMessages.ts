@@ -21,8 +21,17 @@ function applyMessage(
   if (message.type !== 'vote.changed') {
     return message.notice;
   }
-  const {openVotes, filledVotes, status, lastConfirmedAt} = message;
-  return notice && {...notice, openVotes, filledVotes, status, lastConfirmedAt};
+  const {openVotes, filledVotes, myVote, status, lastConfirmedAt} = message;
+  return (
+    notice && {
+      ...notice,
+      openVotes,
+      filledVotes,
+      myVote,
+      status,
+      lastConfirmedAt,
+    }
+  );
 }
 
 /** Applies a batch of `messages`, in order, with one pass over the cache. */

@@ -196,6 +196,7 @@ describe('live updates', () => {
       status: 'Active',
       openVotes: 7,
       filledVotes: 0,
+      myVote: null,
       lastConfirmedAt: driver.lastConfirmedAt,
     });
 

@@ -228,6 +228,7 @@ describe('pins', () => {
       status: 'Active',
       openVotes: 2,
       filledVotes: 0,
+      myVote: null,
       lastConfirmedAt: barista.lastConfirmedAt,
     });
     await screen.findByRole('button', {name: /2 still open/});

@@ -31,10 +31,19 @@ function createMessage(
     status,
     openVotes,
     filledVotes,
+    myVote,
     lastConfirmedAt,
   } = notice;
   if (type === 'vote.changed') {
-    return {type, noticeId, openVotes, filledVotes, status, lastConfirmedAt};
+    return {
+      type,
+      noticeId,
+      openVotes,
+      filledVotes,
+      myVote,
+      status,
+      lastConfirmedAt,
+    };
   }
   return type === 'notice.active' && status === 'Active'
     ? {type, noticeId, notice}

@@ -86,6 +86,7 @@ export const serverMessageSchema = z
         noticeId: uuid,
         openVotes: z.int(),
         filledVotes: z.int(),
+        myVote: noticeSchema.shape.myVote,
         status: noticeStatusSchema,
         lastConfirmedAt: timestamp.nullable(),
       })

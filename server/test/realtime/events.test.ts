@@ -195,6 +195,19 @@ describe('vote.changed', () => {
     });
   });
 
+  it("tells a voter that the counts include the voter's own vote", async () => {
+    const {id} = await createNotice(server);
+    const voter = await createUser(server);
+    const client = await subscribe(server, {token: voter.token});
+
+    await requestVote(server, voter, id, 'open');
+
+    expect(await client.takeMessage('vote.changed')).toMatchObject({
+      openVotes: 1,
+      myVote: 'open',
+    });
+  });
+
   it('ends a burst with the final counts', async () => {
     const {id} = await createNotice(server);
     const client = await subscribe(server);

@@ -74,6 +74,7 @@ test.each([
       status,
       openVotes: 0,
       filledVotes: 3,
+      myVote: null,
       lastConfirmedAt: null,
     };
 
