@@ -15,7 +15,10 @@ test('map with pins', async ({server, openPhone, captureScreen, t}) => {
     {...POSITIONS.budapest, radiusKm: 3},
     createApi(server),
   );
-  const [{lat, lng, title}] = items as [Notice];
+  // Other tests publish at the default position, where their pins overlap.
+  const [{lat, lng, title}] = items.filter(
+    notice => notice.lat !== POSITIONS.budapest.lat,
+  ) as [Notice];
   const page = await openPhone({device: {position: {lat, lng}}});
   const listButton = page.getByRole('button', {name: t('map.list.open')});
   await openMap(page, t);
