@@ -21,21 +21,21 @@ export default function MapMessage({
   return (
     <View
       style={floatingShadow}
-      className="min-h-11 max-w-full flex-row items-center gap-2.5 rounded-input bg-primary px-3.5">
-      <View>
-        <Icon size={18} color={color.white} />
+      className="max-w-full flex-row flex-wrap items-center justify-end gap-x-2.5 rounded-input bg-primary px-3.5">
+      <View className="min-h-11 shrink grow flex-row items-center gap-2.5">
+        <View>
+          <Icon size={18} color={color.white} />
+        </View>
+        <AppText
+          role="alert"
+          variant="caption"
+          color="white"
+          className="shrink py-2">
+          {text}
+        </AppText>
       </View>
-      <AppText
-        role="alert"
-        variant="caption"
-        color="white"
-        className="shrink py-2">
-        {text}
-      </AppText>
       {action && (
-        <Touchable
-          onPress={action.onPress}
-          className="min-h-11 max-w-[45%] justify-center">
+        <Touchable onPress={action.onPress} className="min-h-11 justify-center">
           <AppText variant="label" color="accent" className="text-center">
             {action.label}
           </AppText>
