@@ -69,7 +69,7 @@ export default {
     email: 'E-mail',
     askInside: 'Zapytaj na miejscu',
     none: 'W ogłoszeniu nie ma numeru telefonu ani adresu e-mail.',
-    goInside: 'Idź i zapytaj na miejscu',
+    goInside: 'Idź i zapytaj',
   },
   location: {
     title: 'Gdzie wisi ogłoszenie',
