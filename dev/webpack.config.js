@@ -83,5 +83,6 @@ module.exports = (_environment, {mode = 'development'}) => ({
     port: process.env.PREVIEW_PORT,
     static: [path.join(__dirname, 'public'), ...createMapStaticEntries()],
     client: {overlay: false},
+    compress: false,
   },
 });

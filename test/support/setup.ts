@@ -1,9 +1,13 @@
 import {timeoutManager} from '@tanstack/react-query';
 import {configure} from '@testing-library/react-native';
-import {configureReanimatedLogger, setUpTests} from 'react-native-reanimated';
+import {
+  configureReanimatedLogger,
+  ReanimatedLogLevel,
+  setUpTests,
+} from 'react-native-reanimated';
 
 setUpTests();
-configureReanimatedLogger({strict: false});
+configureReanimatedLogger({level: ReanimatedLogLevel.error});
 configure({asyncUtilTimeout: 10_000});
 
 // The query cache's garbage collection timers would keep Jest from exiting.
