@@ -158,7 +158,7 @@ test('a free-mail address is refused with a hint, and a photo is accepted instea
   await fillClaimant(page);
   await fillField(page, 'Work e-mail address', 'owner@gmail.com');
   await pressButton(page, 'Send code');
-  await expect(page.getByRole('alert')).toContainText('send a photo instead');
+  await expect(page.getByRole('alert')).toContainText('or send a photo');
 
   await page.getByRole('radio', {name: 'Photo'}).click();
   const fileChooser = page.waitForEvent('filechooser');
