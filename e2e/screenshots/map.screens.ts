@@ -15,8 +15,8 @@ test('map with pins', async ({server, openPhone, captureScreen, t}) => {
     {...POSITIONS.budapest, radiusKm: 3},
     createApi(server),
   );
-  // The oldest is a sample notice; those that other tests publish overlap.
-  const [{lat, lng, title}] = items.slice(-1) as [Notice];
+  // The southernmost notice is too far from the others to be in a cluster.
+  const [{lat, lng, title}] = items.sort((a, b) => a.lat - b.lat) as [Notice];
   const page = await openPhone({device: {position: {lat, lng}}});
   const listButton = page.getByRole('button', {name: t('map.list.open')});
   await openMap(page, t);
