@@ -5,12 +5,13 @@ import {
   usePreventRemove,
 } from '@react-navigation/native';
 import {useStore} from 'jotai';
-import {type ReactElement, useRef, useState} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 
 import Badge from '@/components/Badge';
 import Button from '@/components/Button';
+import FieldError from '@/components/form/FieldError';
 import NoticeForm from '@/components/noticeForm/NoticeForm';
 import {SHARE_XP} from '@/constant/xp';
 import {
@@ -35,7 +36,7 @@ export default function DraftForm({draft}: {draft: Draft}): ReactElement {
   const form = useDraftForm(draft);
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
   const [isCheckingContacts, setIsCheckingContacts] = useState(false);
-  const isPinShownRef = useRef(false);
+  const [isPinShown, setIsPinShown] = useState(false);
 
   usePreventRemove(true, ({data}) => {
     if (store.get(draftsAtom).some(({id}) => id === draft.id)) {
@@ -68,11 +69,10 @@ export default function DraftForm({draft}: {draft: Draft}): ReactElement {
   const submitForm = form.handleSubmit(values => {
     Keyboard.dismiss();
     const {phones, emails} = values;
-    if (isPinUncertain && !isPinShownRef.current) {
+    if (isPinUncertain && !isPinShown) {
       // The map may be below the fold, so the first press only brings it up.
-      isPinShownRef.current = true;
+      setIsPinShown(true);
       form.setFocus('position');
-      showToast(t('review.checkPin'));
     } else if (draft.hasUnseenContacts && phones.length + emails.length > 0) {
       setIsCheckingContacts(true);
     } else {
@@ -94,16 +94,23 @@ export default function DraftForm({draft}: {draft: Draft}): ReactElement {
         isPositionUncertain={isPinUncertain}
         header={<PhotoHeader draft={draft} onRetake={retakePhoto} />}
         footer={
-          <Button
-            label={t('review.publish')}
-            accessory={
-              <Badge
-                tone="accent"
-                label={t('common.xpGain', {points: SHARE_XP})}
-              />
-            }
-            onPress={() => void submitForm()}
-          />
+          <>
+            <FieldError
+              message={
+                isPinUncertain && isPinShown ? t('review.checkPin') : undefined
+              }
+            />
+            <Button
+              label={t('review.publish')}
+              accessory={
+                <Badge
+                  tone="accent"
+                  label={t('common.xpGain', {points: SHARE_XP})}
+                />
+              }
+              onPress={() => void submitForm()}
+            />
+          </>
         }
       />
       <LeaveSheet
