@@ -130,6 +130,25 @@ test('check 10: the owner of an approved claim marks the notice Filled, and it s
   });
 });
 
+test('an employer corrects a misread number, and a job seeker sees the new one', async ({
+  server,
+  openPhone,
+}) => {
+  const claim = await claimByPhoto(user, notice.id);
+  await decideClaim(server, claim.id, 'Approved');
+  const seekerPage = await openPhone({link: getNoticeLink(notice)});
+  await seekerPage.getByText('+36 30 123 4567').waitFor();
+  const page = await openPhone({user});
+  await openTab(page, 'Profile');
+  await pressButton(page, 'My claims');
+  await pressButton(page, 'Edit contacts');
+
+  await page.getByRole('textbox', {name: 'Phone'}).fill('06 30 765 4321');
+  await pressButton(page, 'Save');
+
+  await expect(seekerPage.getByText('+36 30 765 4321')).toBeVisible();
+});
+
 test('a claim with a confirmed work address is Pending', async ({
   server,
   openPhone,
