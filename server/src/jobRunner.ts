@@ -1,11 +1,6 @@
-import {EventEmitter} from 'node:events';
+import {EventEmitter, once} from 'node:events';
 import {setTimeout as delay} from 'node:timers/promises';
-import {
-  run,
-  type Runner,
-  type RunnerOptions,
-  type WorkerEvents,
-} from 'graphile-worker';
+import {run, type RunnerOptions, type WorkerEvents} from 'graphile-worker';
 import {createJobLogger} from './database/jobLogger.js';
 import {unlockWorkerPools} from './database/jobQueue.js';
 import type {Dependencies} from './dependencies.js';
@@ -26,16 +21,20 @@ export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
   };
 }
 
-/** Runs jobs until the returned function is called. graphile-worker exits when it cannot store a result, so it is restarted. */
+/**
+ * Runs jobs until the returned function is called. The runner is replaced after a database failure:
+ * graphile-worker exits when it cannot store a result, and when its first query fails, it caches
+ * the failure and never fetches a job.
+ */
 export function startJobRunner(
   dependencies: Dependencies,
 ): () => Promise<void> {
   const {pool, logger} = dependencies;
-  let isStopped = false;
-  let activeRunner: Runner | null = null;
+  const stopController = new AbortController();
+  const stopRequest = once(stopController.signal, 'abort');
   let lastWorkerPoolId: string | null = null;
 
-  async function runUntilExit(): Promise<void> {
+  async function runUntilFailure(): Promise<void> {
     if (lastWorkerPoolId) {
       await unlockWorkerPools(pool, [lastWorkerPoolId]);
     }
@@ -43,32 +42,34 @@ export function startJobRunner(
     events.on('pool:create', ({workerPool}) => {
       lastWorkerPoolId = workerPool.id;
     });
+    const fetchFailure = once(events, 'worker:getJob:error').then(([{error}]) =>
+      logger.error({error}, 'The job runner cannot fetch jobs'),
+    );
     const runner = await run({
       ...createRunnerOptions(dependencies),
       crontab: CRONTAB,
       concurrency: CONCURRENCY,
       events,
     });
-    activeRunner = runner;
-    await (isStopped ? runner.stop() : runner.promise);
+    await Promise.race([runner.promise, fetchFailure, stopRequest]);
+    // `stop` rejects when the runner is already exiting by itself.
+    await Promise.allSettled([runner.stop(), runner.promise]);
   }
 
   async function supervise(): Promise<void> {
-    while (!isStopped) {
-      await runUntilExit().catch((error: unknown) =>
-        logger.error({error}, 'The job runner failed'),
+    while (!stopController.signal.aborted) {
+      await runUntilFailure().catch((error: unknown) =>
+        logger.error({error}, 'The job runner cannot start'),
       );
-      activeRunner = null;
-      if (!isStopped) {
+      if (!stopController.signal.aborted) {
         await delay(RESTART_DELAY_MS);
       }
     }
   }
 
   const supervision = supervise();
-  return async () => {
-    isStopped = true;
-    // `stop` rejects when the runner is already exiting by itself.
-    await Promise.allSettled([activeRunner?.stop(), supervision]);
+  return () => {
+    stopController.abort();
+    return supervision;
   };
 }

@@ -65,6 +65,18 @@ describe('a database outage', () => {
     expect((await getProfile(api, user)).xp).toBe(11);
   });
 
+  it('during the first query of the job runner does not block later jobs', async () => {
+    const proxy = new DatabaseProxy(new URL(server.databaseUrl));
+    proxy.interruptStatement('_private_tasks');
+    const api = await startProcess(server, {databaseUrl: await proxy.listen()});
+
+    const {body} = await requestPublish(api, await createUser(server));
+    await waitForJobs(server);
+
+    expect((await getNotice(api, body.id)).status).toBe('Active');
+    await api.waitForLog('The job runner cannot fetch jobs');
+  });
+
   it('does not keep the process from stopping', async () => {
     const {proxy, api} = await startBehindProxy();
     await requestPublish(api, await createUser(server));

@@ -10,6 +10,7 @@ export class DatabaseProxy {
   private readonly clients = new Set<Socket>();
   private isDown = false;
   private dropMarker: string | null = null;
+  private interruptMarker: string | null = null;
 
   constructor(private readonly targetUrl: URL) {}
 
@@ -40,6 +41,11 @@ export class DatabaseProxy {
     this.dropMarker = statementText;
   }
 
+  /** The next connection that sends `statementText` closes, and the statement does not run. */
+  interruptStatement(statementText: string): void {
+    this.interruptMarker = statementText;
+  }
+
   private forward(client: Socket): void {
     if (this.isDown) {
       client.destroy();
@@ -60,6 +66,11 @@ export class DatabaseProxy {
     }
     let isMarked = false;
     client.on('data', (chunk: Buffer) => {
+      if (this.interruptMarker && chunk.includes(this.interruptMarker)) {
+        this.interruptMarker = null;
+        client.destroy();
+        return;
+      }
       if (this.dropMarker !== null && chunk.includes(this.dropMarker)) {
         this.dropMarker = null;
         isMarked = true;
