@@ -8,6 +8,7 @@ import {createTaskList, CRONTAB} from './jobs.js';
 
 const CONCURRENCY = 6;
 const RESTART_DELAY_MS = 1000;
+const FAILED_RUNNER_EXIT_TIMEOUT_MS = 5000;
 
 export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
   return {
@@ -22,10 +23,17 @@ export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
 }
 
 /**
- * Runs jobs until the returned function is called. The runner is replaced after a database failure:
- * graphile-worker exits when it cannot store a result, and when its first query fails, it caches
- * the failure and never fetches a job.
+ * graphile-worker does not recover from every lost connection. It exits when it cannot store a
+ * result, and when its first query fails, it caches the failure and never fetches a job.
  */
+function waitForDatabaseFailure(events: WorkerEvents): Promise<unknown> {
+  return new Promise(resolve => {
+    events.once('pool:fatalError', ({error}) => resolve(error));
+    events.once('worker:getJob:error', ({error}) => resolve(error));
+  });
+}
+
+/** Runs jobs until the returned function is called, with a new runner after each database failure. */
 export function startJobRunner(
   dependencies: Dependencies,
 ): () => Promise<void> {
@@ -33,6 +41,11 @@ export function startJobRunner(
   const stopController = new AbortController();
   const stopRequest = once(stopController.signal, 'abort');
   let lastWorkerPoolId: string | null = null;
+
+  async function pauseAfterFailure(error: unknown): Promise<void> {
+    logger.error({error}, 'The job runner failed');
+    await delay(RESTART_DELAY_MS);
+  }
 
   async function runUntilFailure(): Promise<void> {
     if (lastWorkerPoolId) {
@@ -42,28 +55,32 @@ export function startJobRunner(
     events.on('pool:create', ({workerPool}) => {
       lastWorkerPoolId = workerPool.id;
     });
-    const fetchFailure = once(events, 'worker:getJob:error').then(([{error}]) =>
-      logger.error({error}, 'The job runner cannot fetch jobs'),
-    );
+    // The pause precedes the stop: stopping a runner while its LISTEN query is failing
+    // releases the connection twice, which ends the process.
+    const failure = waitForDatabaseFailure(events).then(pauseAfterFailure);
     const runner = await run({
       ...createRunnerOptions(dependencies),
       crontab: CRONTAB,
       concurrency: CONCURRENCY,
       events,
     });
-    await Promise.race([runner.promise, fetchFailure, stopRequest]);
+    await Promise.race([failure, runner.promise, stopRequest]);
     // `stop` rejects when the runner is already exiting by itself.
-    await Promise.allSettled([runner.stop(), runner.promise]);
+    const exit = Promise.allSettled([runner.stop(), runner.promise]);
+    if (stopController.signal.aborted) {
+      await exit;
+    } else {
+      // After two failed writes of results, the runner's promise can stay pending.
+      await Promise.race([
+        exit,
+        delay(FAILED_RUNNER_EXIT_TIMEOUT_MS, undefined, {ref: false}),
+      ]);
+    }
   }
 
   async function supervise(): Promise<void> {
     while (!stopController.signal.aborted) {
-      await runUntilFailure().catch((error: unknown) =>
-        logger.error({error}, 'The job runner cannot start'),
-      );
-      if (!stopController.signal.aborted) {
-        await delay(RESTART_DELAY_MS);
-      }
+      await runUntilFailure().catch(pauseAfterFailure);
     }
   }
 

@@ -74,7 +74,7 @@ describe('a database outage', () => {
     await waitForJobs(server);
 
     expect((await getNotice(api, body.id)).status).toBe('Active');
-    await api.waitForLog('The job runner cannot fetch jobs');
+    await api.waitForLog('The job runner failed');
   });
 
   it('does not keep the process from stopping', async () => {
