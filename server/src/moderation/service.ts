@@ -14,9 +14,10 @@ export async function checkNotice(
   dependencies: Dependencies,
   notice: NoticeRecord,
 ): Promise<Verdict> {
-  const {title, body, businessName, photoKey, photoHash, lat, lng} = notice;
+  const {title, body, businessName, emails, photoKey, photoHash, lat, lng} =
+    notice;
   if (
-    [title, body, businessName].some(
+    [title, body, businessName, ...emails].some(
       text => text && containsOffensiveText(text),
     )
   ) {

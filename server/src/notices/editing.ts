@@ -44,6 +44,20 @@ function applyUpdate(
   };
 }
 
+function assertInoffensive({
+  title,
+  body,
+  businessName,
+  emails = [],
+}: NoticeUpdate): void {
+  const emailFields = Object.fromEntries(
+    emails.map((email, index) => [`emails.${index}`, email]),
+  );
+  assertNoFieldErrors(
+    findOffensiveFields({title, body, businessName, ...emailFields}),
+  );
+}
+
 export function updateNotice(
   dependencies: Dependencies,
   userId: string,
@@ -53,12 +67,11 @@ export function updateNotice(
   return runTransaction(dependencies.pool, async transaction => {
     const notice = await lockVisibleNotice(transaction, userId, noticeId);
     assertEditable(notice, userId);
-    const {title, body, businessName} = update;
-    assertNoFieldErrors(findOffensiveFields({title, body, businessName}));
+    assertInoffensive(update);
 
     const content = applyUpdate(notice, update);
     await saveContent(transaction, noticeId, content);
-    // The open votes vouched for the old contacts. A claim owner's word needs no votes.
+    // The open votes confirmed the old contacts. A claim owner's edit keeps them.
     if (notice.claimOwnerId === null && !haveSameContacts(notice, content)) {
       await deleteOpenVotes(transaction, noticeId);
       await applyFilledThreshold(

@@ -80,6 +80,14 @@ describe('a notice that fails', () => {
       expect(notice.rejectionReason).toBe('offensiveText');
     },
   );
+
+  it('is Rejected for a typed e-mail address', async () => {
+    const notice = await publishNotice(server, await createUser(server), {
+      fields: {emails: ['fuck.you@example.com']},
+    });
+
+    expect(notice.rejectionReason).toBe('offensiveText');
+  });
 });
 
 describe('an uncertain photo', () => {
