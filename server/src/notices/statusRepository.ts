@@ -60,7 +60,8 @@ export async function eraseNotice(
   await transaction.query(
     `WITH deleted_votes AS (DELETE FROM votes WHERE notice_id = $1),
        deleted_comments AS (DELETE FROM comments WHERE notice_id = $1),
-       deleted_notifications AS (DELETE FROM notifications WHERE notice_id = $1)
+       deleted_notifications AS (DELETE FROM notifications WHERE notice_id = $1),
+       deleted_responses AS (DELETE FROM idempotency_records WHERE notice_id = $1)
      UPDATE notices SET status = 'Deleted', status_before_hidden = NULL, rejection_reason = NULL,
        title = '', body = '', business_name = NULL, phones = '{}', emails = '{}',
        photo_key = NULL, thumb_key = NULL, photo_hash = NULL, open_votes = 0, filled_votes = 0, comment_count = 0

@@ -74,6 +74,7 @@ describe('PATCH /notices/{id}', () => {
 
   it.each([
     [{body: 'fuck you'}, {body: 'offensiveText'}],
+    [{emails: ['', 'fuck.you@example.com']}, {'emails.1': 'offensiveText'}],
     [{phones: ['123']}, {'phones.0': 'invalidPhone'}],
   ])('refuses %j', async (update, fieldErrors) => {
     const {id, poster} = await createVotedNotice();
@@ -189,6 +190,20 @@ describe('DELETE /notices/{id}', () => {
     ]);
     expect(await server.query('SELECT FROM comments')).toEqual([]);
     expect(await server.listMediaFiles()).toEqual([]);
+  });
+
+  it('keeps a replayed vote from returning the deleted contacts', async () => {
+    const poster = await createUser(server);
+    const voter = await createUser(server);
+    const {id} = await publishNotice(server, poster, {
+      fields: {phones: PHONES},
+    });
+    await requestVote(server, voter, id, 'open', {key: 'vote'});
+
+    await server.request(poster).delete(`/notices/${id}`).expect(204);
+    const replay = await requestVote(server, voter, id, 'open', {key: 'vote'});
+
+    expect(replay.status).toBe(404);
   });
 
   it('reverses the share XP once, even when repeated in parallel', async () => {
