@@ -42,6 +42,7 @@ interface NoticeColumns extends NoticeContent, Cursor {
 export interface NoticeRow extends NoticeColumns {
   posterName: string | null;
   posterXp: number;
+  isPosterSuspended: boolean;
   myVote: VoteValue | null;
 }
 
@@ -69,6 +70,7 @@ const NOTICES_WITH_POSTERS =
 /** Returns the select list of a NoticeRow, over the aliases `notice` and `poster`. `viewerId` is an SQL expression. */
 export function buildNoticeColumns(viewerId: string): string {
   return `${COMMON_COLUMNS}, poster.display_name AS "posterName", poster.xp AS "posterXp",
+    poster.suspended_at IS NOT NULL AS "isPosterSuspended",
     (SELECT value FROM votes WHERE notice_id = notice.id AND user_id = ${viewerId}) AS "myVote"`;
 }
 
@@ -189,12 +191,10 @@ export function lockOverdueNotices(
 export function findPhotoKeys(
   database: Database,
   noticeId: string,
-): Promise<
-  | (Pick<NoticeRecord, 'photoKey' | 'thumbKey' | 'status'> & {
-      isPosterSuspended: boolean;
-    })
-  | null
-> {
+): Promise<Pick<
+  NoticeRecord & NoticeRow,
+  'photoKey' | 'thumbKey' | 'status' | 'isPosterSuspended'
+> | null> {
   return queryOptionalRow(
     database,
     `SELECT photo_key AS "photoKey", thumb_key AS "thumbKey", status, suspended_at IS NOT NULL AS "isPosterSuspended"

@@ -8,13 +8,20 @@ export function isPublicStatus(status: NoticeStatus): boolean {
   return status === 'Active' || status === 'Filled' || status === 'Expired';
 }
 
+export function isPhotoPublic({
+  status,
+  isPosterSuspended,
+}: Pick<NoticeRow, 'status' | 'isPosterSuspended'>): boolean {
+  return isPublicStatus(status) && !isPosterSuspended;
+}
+
 /** `row` must be visible to the recipient: for a notice that is not public, the result grants access to its photo. */
 export function serializeNotice(
   {settings, clock}: Dependencies,
   row: NoticeRow,
 ): Notice {
   const mediaUrl = `${settings.publicUrl}/media/${row.id}`;
-  const query = isPublicStatus(row.status)
+  const query = isPhotoPublic(row)
     ? ''
     : createSignedQuery(settings, row.id, clock.now());
   return {

@@ -13,7 +13,7 @@ import {
   type NoticeRecord,
 } from './repository.js';
 import type {Notice, NoticeList, PhotoVariant} from './schemas.js';
-import {isPublicStatus, serializeNotice} from './serialization.js';
+import {isPhotoPublic, serializeNotice} from './serialization.js';
 
 /** Throws notFound unless the viewer can see the notice. Inside a transaction, pass it as `database`. */
 export async function getNotice(
@@ -75,8 +75,7 @@ export async function readNoticePhoto(
 ): Promise<Buffer> {
   const {pool, settings, clock} = dependencies;
   const notice = await findPhotoKeys(pool, noticeId);
-  const isPublic =
-    notice && isPublicStatus(notice.status) && !notice.isPosterSuspended;
+  const isPublic = notice && isPhotoPublic(notice);
   const isAllowed =
     isPublic || isSignedQueryValid(settings, noticeId, query, clock.now());
   const key = variant === 'photo.jpg' ? notice?.photoKey : notice?.thumbKey;

@@ -118,6 +118,16 @@ describe('the photo of a notice', () => {
     ).toBe(404);
   });
 
+  it('is still served to its suspended poster', async () => {
+    const poster = await createUser(server);
+    const {id} = await publishNotice(server, poster);
+    await server.query('UPDATE profiles SET suspended_at = now()');
+
+    const {body} = await server.request(poster).get(`/notices/${id}`);
+
+    expect(await getStatusCode(body.thumbUrl)).toBe(200);
+  });
+
   it("is not served by another notice's signature", async () => {
     const {body: own} = await requestPublish(server, await createUser(server));
     const {body: other} = await requestPublish(
