@@ -22,7 +22,9 @@ async function listReceivedTypes(client: TestSocket): Promise<string[]> {
   const marker = await createNotice(server);
   await requestVote(server, await createUser(server), marker.id, 'open');
   await client.takeMessage('vote.changed');
-  return client.messages.map(({type}) => type);
+  return client.messages
+    .map(({type}) => type)
+    .filter(type => type !== 'heartbeat');
 }
 
 describe('notice.active', () => {
@@ -219,7 +221,7 @@ describe('vote.changed', () => {
     );
 
     await expect
-      .poll(() => client.messages.at(-1))
+      .poll(() => client.messages.findLast(({type}) => type === 'vote.changed'))
       .toMatchObject({openVotes: 20});
   });
 });
