@@ -1,6 +1,6 @@
 import {expect, type Page} from '@playwright/test';
 
-import {setPassword} from '@/api/generated/api';
+import {getProfile, setPassword} from '@/api/generated/api';
 
 import {
   fillField,
@@ -11,6 +11,7 @@ import {
 } from './support/accountSteps';
 import {createUser} from './support/apiActions';
 import {pressButton} from './support/browseActions';
+import {updateDevice} from './support/simulatedDevice';
 import {test} from './support/test';
 
 async function openSignIn(page: Page): Promise<void> {
@@ -117,4 +118,35 @@ test('a signed-in user replaces a forgotten password with a code', async ({
 
   await expect(page.getByText('Your password is saved.')).toBeVisible();
   await expect(page.getByRole('button', {name: 'Sign out'})).toBeVisible();
+});
+
+test('signing out offline ends the session and its push registration after a restart', async ({
+  server,
+  openPhone,
+  t,
+}) => {
+  const user = await createUser(server);
+  const page = await openPhone({
+    user,
+    device: {permissions: {notifications: 'granted'}},
+  });
+  const listPushDevices = (): Promise<unknown[]> =>
+    server.query('SELECT token FROM push_devices');
+  await expect.poll(listPushDevices).toHaveLength(1);
+  await openSettings(page, t);
+  await updateDevice(page, {isOnline: false});
+  await pressButton(page, 'Sign out');
+  await pressSheetButton(page, 'Sign out');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.reload();
+  await openTab(page, 'Profile');
+  await expect(page.getByRole('button', {name: 'Sign in'})).toBeVisible();
+  expect(await listPushDevices()).toHaveLength(1);
+
+  await updateDevice(page, {isOnline: true});
+
+  await expect.poll(listPushDevices).toEqual([]);
+  await expect(getProfile(user.api)).rejects.toMatchObject({
+    code: 'invalidToken',
+  });
 });

@@ -6,6 +6,7 @@ import SignedInEffects from './SignedInEffects';
 import {useAccountRefresh} from './useAccountRefresh';
 import {useNamePrompt} from './useNamePrompt';
 import {usePushNotifications} from './usePushNotifications';
+import {useSessionRevocation} from './useSessionRevocation';
 
 /** The account's work that belongs to no screen. */
 export default function AccountEffects(): ReactElement | null {
@@ -13,6 +14,7 @@ export default function AccountEffects(): ReactElement | null {
   useAccountRefresh();
   useNamePrompt();
   usePushNotifications();
+  useSessionRevocation();
   return profile ? (
     <SignedInEffects key={profile.id} profile={profile} />
   ) : null;

@@ -1,4 +1,5 @@
 import {
+  act,
   fireEvent,
   screen,
   waitFor,
@@ -6,7 +7,7 @@ import {
 } from '@testing-library/react-native';
 
 import {createAppStore} from '@/atoms/createAppStore';
-import {restoreSessionAtom} from '@/atoms/session';
+import {restoreSessionAtom, startSessionAtom} from '@/atoms/session';
 import {outboxAtom} from '@/offline/outboxAtoms';
 import {enqueueVoteAtom} from '@/offline/queue/actionAtoms';
 import type {QueuedAction} from '@/offline/types';
@@ -17,6 +18,7 @@ import {fillField, openTab, pressButton} from '../support/steps';
 import {notice, openProfile, profile, renderSignedInApp} from './signedInApp';
 
 const INVALID_TOKEN = {code: 'invalidToken', message: ''};
+const SESSION_URL = '/auth/session';
 
 async function renderWithQueuedVote(): Promise<TestApp> {
   const app = await createTestApp({profile, device: {isOnline: false}});
@@ -71,18 +73,74 @@ describe('sign-out', () => {
     ).toBeOnTheScreen();
   });
 
-  test('works without the server', async () => {
-    const {server, adapters} = await renderSignedInApp();
-    server.onDelete('/auth/session').networkError();
+  async function signOutOffline(): Promise<TestApp> {
+    const app = await renderSignedInApp({isOnline: false});
+    app.server.onDelete(SESSION_URL).reply(204);
+    await signOut();
+    await waitFor(() =>
+      expect(screen.queryByText('Delete account')).toBeNull(),
+    );
+    return app;
+  }
+
+  function listRevokedAuthorizations({server}: TestApp): unknown[] {
+    return server.history.delete
+      .filter(request => request.url === SESSION_URL)
+      .map((request): unknown => request.headers?.Authorization);
+  }
+
+  test('offline keeps the token in encrypted storage only', async () => {
+    const app = await signOutOffline();
+
+    const {storedSecrets, storedValues} = app.adapters.device;
+    expect([...storedSecrets.values()]).toEqual(['["token"]']);
+    expect([...storedValues.values()].join()).not.toContain('token');
+    expect(listRevokedAuthorizations(app)).toEqual([]);
+  });
+
+  test('offline ends the session on reconnect', async () => {
+    const app = await signOutOffline();
+
+    act(() => app.adapters.setOnline(true));
+
+    await waitForSessionEnd(app);
+    expect(listRevokedAuthorizations(app)).toEqual(['Bearer token']);
+  });
+
+  test('offline ends only that session after a restart with another account', async () => {
+    const app = await signOutOffline();
+    screen.unmount();
+    await createAppStore(app.adapters).set(startSessionAtom, {
+      token: 'second',
+      userId: 'second user',
+    });
+    app.adapters.setOnline(true);
+
+    renderApp(app);
+
+    await waitFor(() =>
+      expect([...app.adapters.device.storedSecrets.values()]).toEqual([
+        'second',
+      ]),
+    );
+    expect(listRevokedAuthorizations(app)).toEqual(['Bearer token']);
+  });
+
+  test('is repeated after a lost reply, until the token is refused', async () => {
+    const app = await renderSignedInApp();
+    app.server.onDelete(SESSION_URL).networkErrorOnce();
+    app.server.onDelete(SESSION_URL).replyOnce(401, INVALID_TOKEN);
 
     await signOut();
 
-    await waitFor(() => expect(adapters.device.storedSecrets.size).toBe(0));
+    await waitForSessionEnd(app);
+    expect(listRevokedAuthorizations(app)).toHaveLength(2);
   });
 
   test('leaves an opened map usable', async () => {
     const app = await createTestApp({profile});
     app.server.onGet('/map').reply(200, {pins: [], clusters: []});
+    app.server.onDelete(SESSION_URL).reply(204);
     renderApp(app);
     await openMapTab();
 

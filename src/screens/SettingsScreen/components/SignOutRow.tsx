@@ -1,17 +1,16 @@
-import {useAtomValue} from 'jotai';
+import {useAtomValue, useSetAtom} from 'jotai';
 import LogOut from 'lucide-react-native/icons/log-out';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {signOutAtom} from '@/account/signOutAtoms';
 import MenuRow from '@/components/MenuRow';
 import ConfirmSheet from '@/modals/ConfirmSheet';
 import {queuedActionsAtom} from '@/offline/outboxAtoms';
 
-import {useSignOut} from '../hooks/useSignOut';
-
 export default function SignOutRow(): ReactElement {
   const {t} = useTranslation();
-  const signOut = useSignOut();
+  const signOut = useSetAtom(signOutAtom);
   const queuedCount = useAtomValue(queuedActionsAtom).length;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
@@ -36,7 +35,7 @@ export default function SignOutRow(): ReactElement {
         isDestructive={queuedCount > 0}
         onConfirm={() => {
           setIsSheetVisible(false);
-          signOut();
+          void signOut();
         }}
       />
     </>
