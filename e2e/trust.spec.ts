@@ -207,3 +207,16 @@ test('a report reaches the moderators with its reason and note', async ({
     {reason: 'scam', note: 'They asked for a deposit.'},
   ]);
 });
+
+test('a block made on another phone removes the poster’s saved job', async ({
+  openPhone,
+}) => {
+  const page = await openPhone({user, link: getNoticeLink(notice)});
+  await pressButton(page, 'Save this job');
+  await pressButton(page, 'Back');
+
+  await blockUser(poster.id, user.api);
+  await pressButton(page, 'Saved jobs');
+
+  await expect(page.getByText('Nothing saved yet')).toBeVisible();
+});

@@ -4,6 +4,7 @@ import {useProfile} from '@/hooks/useProfile';
 
 import SignedInEffects from './SignedInEffects';
 import {useAccountRefresh} from './useAccountRefresh';
+import {useBlockSync} from './useBlockSync';
 import {useNamePrompt} from './useNamePrompt';
 import {usePushNotifications} from './usePushNotifications';
 import {useSessionRevocation} from './useSessionRevocation';
@@ -12,6 +13,7 @@ import {useSessionRevocation} from './useSessionRevocation';
 export default function AccountEffects(): ReactElement | null {
   const {data: profile} = useProfile();
   useAccountRefresh();
+  useBlockSync();
   useNamePrompt();
   usePushNotifications();
   useSessionRevocation();

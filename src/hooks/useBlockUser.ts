@@ -1,11 +1,11 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {useSetAtom} from 'jotai';
 
-import {hideLeaderboardName} from '@/account/hideLeaderboardName';
 import {useApi} from '@/api/ApiContext';
 import {blockUser} from '@/api/generated/api';
 import {unsaveNoticesByPosterAtom} from '@/atoms/savedNotices';
 import {purgeBlockedUser} from '@/realtime/purgeBlockedUser';
+import {invalidateServerQueries} from '@/realtime/updateQueries';
 
 /** Returns a function that blocks `userId` and removes their content from the device. */
 export function useBlockUser(userId: string): () => Promise<void> {
@@ -15,7 +15,8 @@ export function useBlockUser(userId: string): () => Promise<void> {
   return async () => {
     await blockUser(userId, api);
     unsaveNoticesByPoster(userId);
-    hideLeaderboardName(queryClient, userId);
     purgeBlockedUser(queryClient, userId);
+    // The refetch covers notifications and counts.
+    invalidateServerQueries(queryClient);
   };
 }

@@ -1,13 +1,14 @@
 import type {QueryClient} from '@tanstack/react-query';
 
+import {hideLeaderboardName} from '@/account/hideLeaderboardName';
 import type {MapContent} from '@/api/generated/api';
 import {MAP_CONTENT_KEY} from '@/hooks/useMapContent';
 
 import {removeCommentsByAuthor} from './commentCache';
 import {transformNotices} from './noticeCache';
-import {invalidateServerQueries, updateQueries} from './updateQueries';
+import {updateQueries} from './updateQueries';
 
-/** Drops the content of `userId` at once; the refetch covers names and counts. */
+/** Drops the content of `userId` from the query cache, without a request. */
 export function purgeBlockedUser(
   queryClient: QueryClient,
   userId: string,
@@ -20,5 +21,5 @@ export function purgeBlockedUser(
     ...content,
     pins: content.pins.filter(pin => pin.posterId !== userId),
   }));
-  invalidateServerQueries(queryClient);
+  hideLeaderboardName(queryClient, userId);
 }

@@ -1,6 +1,8 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import type {Profile} from '@/api/generated/api';
+import type {BlockList, ListBlocksParams, Profile} from '@/api/generated/api';
+import {createAppStore} from '@/atoms/createAppStore';
+import {savedNoticesAtom} from '@/atoms/savedNotices';
 
 import {buildNotice, buildProfile} from '../support/fixtures';
 import {createTestApp, renderApp, type TestApp} from '../support/renderApp';
@@ -12,6 +14,7 @@ const driver = buildNotice({id: 'driver', title: 'Driver'});
 
 async function saveBarista(profile?: Profile): Promise<TestApp> {
   const app = await createTestApp({profile});
+  app.server.onGet('/blocks').reply(200, {items: [], nextCursor: null});
   serveNotices(app, [barista, driver]);
   renderApp(app);
   fireEvent.press(await findCard(barista.title));
@@ -50,4 +53,69 @@ test('blocking a poster from another notice removes their saved job', async () =
   await pressButton('Saved jobs');
 
   expect(await screen.findByText('Nothing saved yet')).toBeOnTheScreen();
+});
+
+describe('a block made on another device', () => {
+  const buildPage = (
+    blockedId: string,
+    nextCursor: string | null,
+  ): BlockList => ({
+    items: [{blockedId, displayName: null, createdAt: barista.createdAt}],
+    nextCursor,
+  });
+
+  /** Lists the poster on the second page of blocks. */
+  function blockPosterOnServer(app: TestApp): void {
+    serveNotices(app, []);
+    app.server
+      .onGet('/blocks')
+      .reply(({params}) => [
+        200,
+        (params as ListBlocksParams).cursor === undefined
+          ? buildPage('other user', 'second page')
+          : buildPage(barista.posterId, null),
+      ]);
+  }
+
+  test('removes the saved job when the list is opened', async () => {
+    blockPosterOnServer(await saveBarista(buildProfile()));
+
+    await pressButton('Saved jobs');
+
+    expect(await screen.findByText('Nothing saved yet')).toBeOnTheScreen();
+  });
+
+  test('removes the saved job and the cached notices at the next start', async () => {
+    const app = await saveBarista(buildProfile());
+    await waitFor(() =>
+      expect(app.adapters.storage.getString('queryCache')).toContain(
+        driver.title,
+      ),
+    );
+    screen.unmount();
+    blockPosterOnServer(app);
+    app.server.onGet('/notices').networkError();
+
+    renderApp(app);
+
+    await waitFor(() =>
+      expect(createAppStore(app.adapters).get(savedNoticesAtom)).toEqual([]),
+    );
+    await waitFor(() =>
+      expect(app.adapters.storage.getString('queryCache')).not.toContain(
+        driver.title,
+      ),
+    );
+  });
+
+  test('of another user keeps the title of a removed job', async () => {
+    const app = await saveBarista(buildProfile());
+    serveNotices(app, []);
+    app.server.onGet('/blocks').reply(200, buildPage('other user', null));
+
+    await pressButton('Saved jobs');
+
+    expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+    expect(screen.getByText(barista.title)).toBeOnTheScreen();
+  });
 });

@@ -29,7 +29,8 @@ export default function SavedRow({
   if (notice) {
     return <NoticeCard notice={notice} />;
   }
-  if (notice === undefined && isSyncing) {
+  // The title waits for the sync, which may find that its poster is blocked.
+  if (isSyncing) {
     return <ListSkeleton leading="photo" rowCount={1} />;
   }
   return (
