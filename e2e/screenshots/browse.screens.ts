@@ -84,10 +84,10 @@ test('crash', async ({server, openPhone, captureScreen, t}) => {
   });
   const page = await openPhone({device: {position: EMPTY_COUNTRYSIDE}});
   await page.getByText(t('feed.empty')).waitFor();
-  // A category without an icon throws while the card renders.
+  // React throws on an object where the card renders text.
   await page.route(LIST_URL, route =>
     route.fulfill({
-      json: {items: [{...notice, category: 'unknown'}], nextCursor: null},
+      json: {items: [{...notice, title: {}}], nextCursor: null},
     }),
   );
   await page.getByRole('checkbox').first().click();

@@ -88,3 +88,15 @@ test('an unknown error code maps to one that has a translation', async () => {
     status: 409,
   });
 });
+
+test('an unknown field error code maps to one that has a translation', async () => {
+  const {client, server} = createFixture();
+  server.onPatch().reply(400, {
+    code: 'validationFailed',
+    fieldErrors: {title: 'codeOfANewerServer', body: 'tooLong'},
+  });
+
+  await expect(client.patch('/notices/1')).rejects.toMatchObject({
+    fieldErrors: {title: 'invalid', body: 'tooLong'},
+  });
+});

@@ -1,6 +1,7 @@
 import axios, {type AxiosInstance, isAxiosError} from 'axios';
 
 import {convertRequestError, hasErrorCode} from './errors';
+import {replaceUnknownEnums} from './replaceUnknownEnums';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 
@@ -37,6 +38,11 @@ export function createApiClient({
     // The request must carry the token of the account that made the call.
     {synchronous: true},
   );
+
+  client.interceptors.response.use(response => ({
+    ...response,
+    data: replaceUnknownEnums(response.data),
+  }));
 
   client.interceptors.response.use(undefined, (cause: unknown) => {
     const error = convertRequestError(cause);

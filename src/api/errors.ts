@@ -5,6 +5,7 @@ import {
   type ErrorBody,
   ErrorCode,
   type ErrorBodyFieldErrors,
+  FieldErrorCode,
 } from './generated/api';
 
 const PAYLOAD_TOO_LARGE = 413;
@@ -24,7 +25,12 @@ export class ApiError extends Error {
     super(body.message);
     this.name = 'ApiError';
     this.code = body.code;
-    this.fieldErrors = body.fieldErrors ?? {};
+    this.fieldErrors = Object.fromEntries(
+      Object.entries(body.fieldErrors ?? {}).map(([name, code]) => [
+        name,
+        code in FieldErrorCode ? code : 'invalid',
+      ]),
+    );
     this.retryAfterSeconds = body.retryAfterSeconds;
   }
 }

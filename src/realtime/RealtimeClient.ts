@@ -1,5 +1,6 @@
 import type {Unsubscribe} from '@/adapters/types';
 import type {ServerMessage, SubscribeMessage} from '@/api/generated/api';
+import {replaceUnknownEnums} from '@/api/replaceUnknownEnums';
 import {getBackoffMs} from '@/utils/getBackoffMs';
 
 const BACKOFF_RANGE = {firstMs: 1_000, maxMs: 30_000};
@@ -11,7 +12,9 @@ type MessageListener = (message: ServerMessage) => void;
 
 function parseMessage(data: unknown): ServerMessage | null {
   try {
-    return JSON.parse(String(data)) as ServerMessage | null;
+    return replaceUnknownEnums(
+      JSON.parse(String(data)),
+    ) as ServerMessage | null;
   } catch {
     return null;
   }

@@ -20,6 +20,7 @@ export default {
     noticeHidden: 'Your sign is hidden while it’s reviewed',
     claimApproved: 'Your claim was approved',
     claimRejected: 'Your claim wasn’t approved',
+    other: 'News about a job',
   },
   push: {
     pushNearby: 'Alert me to new jobs nearby',

@@ -23,6 +23,7 @@ export default {
     noticeHidden: 'A hirdetésedet a vizsgálat idejére elrejtettük',
     claimApproved: 'Jóváhagytuk az átvételi kérelmedet',
     claimRejected: 'Elutasítottuk az átvételi kérelmedet',
+    other: 'Hír egy állásról',
   },
   push: {
     pushNearby: 'Értesíts a közeli állásokról',

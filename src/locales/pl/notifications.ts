@@ -23,6 +23,7 @@ export default {
     noticeHidden: 'Twoje ogłoszenie jest ukryte na czas sprawdzania',
     claimApproved: 'Twój wniosek został przyjęty',
     claimRejected: 'Twój wniosek został odrzucony',
+    other: 'Wiadomość o ofercie',
   },
   push: {
     pushNearby: 'Nowe oferty w pobliżu',

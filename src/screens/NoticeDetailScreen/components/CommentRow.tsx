@@ -3,7 +3,12 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import type {Comment, NewComment, PublicProfile} from '@/api/generated/api';
+import {
+  type Comment,
+  CommentKind,
+  type NewComment,
+  type PublicProfile,
+} from '@/api/generated/api';
 import {userIdAtom} from '@/atoms/session';
 import AppText from '@/components/AppText';
 import Avatar from '@/components/Avatar';
@@ -35,7 +40,9 @@ export default function CommentRow({
   const {t, i18n} = useTranslation();
   const {formatAge} = useFormatters();
   const userId = useAtomValue(userIdAtom);
-  const {kind, text, salaryAmount, salaryPeriod, currency} = comment;
+  const {text, salaryAmount, salaryPeriod, currency} = comment;
+  // A newer server may send a kind that this build does not know.
+  const kind = comment.kind in CommentKind ? comment.kind : 'tip';
   const name = author?.displayName ?? t('common.unnamedUser');
   const label =
     salaryAmount && salaryPeriod && currency

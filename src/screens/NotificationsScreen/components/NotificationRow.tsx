@@ -1,6 +1,7 @@
 import type {LucideIcon} from 'lucide-react-native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import BadgeX from 'lucide-react-native/icons/badge-x';
+import Bell from 'lucide-react-native/icons/bell';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -11,7 +12,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import type {Notification, NotificationKind} from '@/api/generated/api';
+import {type Notification, NotificationKind} from '@/api/generated/api';
 import AppText from '@/components/AppText';
 import Touchable from '@/components/Touchable';
 import {color} from '@/constant/theme';
@@ -22,7 +23,7 @@ interface KindAppearance {
   tone: 'brand' | 'open' | 'uncertain' | 'danger';
 }
 
-const appearances: Record<NotificationKind, KindAppearance> = {
+const appearances: Record<NotificationKind | 'other', KindAppearance> = {
   nearbyNotice: {icon: MapPin, tone: 'brand'},
   comment: {icon: MessageCircle, tone: 'brand'},
   noticeApproved: {icon: CircleCheck, tone: 'open'},
@@ -31,6 +32,7 @@ const appearances: Record<NotificationKind, KindAppearance> = {
   noticeHidden: {icon: EyeOff, tone: 'uncertain'},
   claimApproved: {icon: BadgeCheck, tone: 'open'},
   claimRejected: {icon: BadgeX, tone: 'danger'},
+  other: {icon: Bell, tone: 'brand'},
 };
 
 interface NotificationRowProps {
@@ -44,7 +46,10 @@ export default function NotificationRow({
 }: NotificationRowProps): ReactElement {
   const {t} = useTranslation();
   const {formatAge} = useFormatters();
-  const {kind, noticeTitle, rejectionReason, isRead} = notification;
+  const {noticeTitle, rejectionReason, isRead} = notification;
+  // A newer server may send a kind that this build does not know.
+  const kind =
+    notification.kind in NotificationKind ? notification.kind : 'other';
   const {icon: Icon, tone} = appearances[kind];
   const headline = t(`notifications.kind.${kind}`, {
     name: notification.actorName ?? t('common.unnamedUser'),
