@@ -83,6 +83,25 @@ describe('profile and leaderboard', () => {
     ).toBeOnTheScreen();
   });
 
+  test.each([
+    {nextCursor: null, expectedHeading: 'My signs 1'},
+    {nextCursor: 'second page', expectedHeading: 'My signs'},
+  ])(
+    'the heading is "$expectedHeading" when nextCursor is $nextCursor',
+    async ({nextCursor, expectedHeading}) => {
+      const app = await createTestApp({profile});
+      app.server.onGet('/me/notices').reply(200, {items: [notice], nextCursor});
+      renderApp(app);
+
+      await openProfile();
+      await screen.findByText(notice.title);
+
+      expect(
+        screen.getByRole('heading', {name: expectedHeading}),
+      ).toBeOnTheScreen();
+    },
+  );
+
   test('a queued sign is listed before the server has it', async () => {
     const app = await createTestApp({profile, device: {isOnline: false}});
     const action: PublishAction = {

@@ -45,6 +45,8 @@ export default function SignsSection({
     ...drafts,
   ].reverse();
   const signCount = notices.length + unsentSigns.length;
+  // The API has no total, so the count is known only once every page has loaded.
+  const isCountComplete = query.data !== undefined && !query.hasNextPage;
   const outboxCount = actions.length + drafts.length;
 
   const header = (
@@ -73,9 +75,9 @@ export default function SignsSection({
       <View className="mx-5 mt-1 border-t border-border pb-1 pt-4">
         <AppText role="heading" variant="heading">
           {t('profile.signs.title')}
-          {signCount > 0 && (
+          {isCountComplete && signCount > 0 && (
             <AppText variant="heading" color="tertiary">
-              {` ${signCount}${query.hasNextPage ? '+' : ''}`}
+              {` ${signCount}`}
             </AppText>
           )}
         </AppText>
