@@ -3,7 +3,7 @@ import {expect} from '@playwright/test';
 import {type Notice, listNotices} from '@/api/generated/api';
 
 import {POSITIONS} from '../../dev/device/deviceSettings';
-import {createApi} from '../support/apiActions';
+import {createApi, createUser, publishNotice} from '../support/apiActions';
 import {dragMap, openMap, pressMapCenter} from '../support/mapActions';
 import {test} from '../support/screenshotTest';
 import {updateDevice} from '../support/simulatedDevice';
@@ -38,6 +38,32 @@ test('map with pins', async ({server, openPhone, captureScreen, t}) => {
   await listButton.click();
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureScreen(page, 'map-list');
+});
+
+test('map with the tallest preview card', async ({
+  server,
+  openPhone,
+  captureScreen,
+  t,
+}) => {
+  // Outside the street archive, the footnote has a second row.
+  const position = {lat: 46.68, lng: 21.09};
+  const poster = await createUser(server);
+  for (const title of [
+    'Baristát keresünk hétvégi műszakra',
+    'Szakácsot keresünk teljes munkaidőbe',
+  ]) {
+    await publishNotice(poster, {...position, title});
+  }
+  const page = await openPhone({device: {position}});
+  await openMap(page, t);
+
+  await pressMapCenter(
+    page,
+    page.getByRole('button', {name: t('map.preview.next')}),
+  );
+  await page.getByRole('button', {name: 'keresünk'}).waitFor();
+  await captureScreen(page, 'map-preview-pager');
 });
 
 test('map without pins or streets', async ({openPhone, captureScreen, t}) => {

@@ -5,9 +5,10 @@ import {useReducedMotion} from 'react-native-reanimated';
 
 import type {MapHandle} from '@/adapters/mapTypes';
 import BaseMap from '@/components/maps/BaseMap';
-import {createCamera} from '@/components/maps/mapCamera';
+import {useIsShortScreen} from '@/hooks/useIsShortScreen';
 import type {MapMarkers} from '@/hooks/useMapContent';
 
+import {getSelectionCamera} from '../getSelectionCamera';
 import type {MapNavigation} from '../hooks/useMapNavigation';
 import type {PinSelection} from '../hooks/usePinSelection';
 import {useUserPosition} from '../hooks/useUserPosition';
@@ -37,6 +38,7 @@ export default function NoticeMap({
 }: NoticeMapProps): ReactElement {
   const {t} = useTranslation();
   const isMotionReduced = useReducedMotion();
+  const isShortScreen = useIsShortScreen();
   const mapRef = useRef<MapHandle>(null);
   const position = useUserPosition();
 
@@ -69,9 +71,11 @@ export default function NoticeMap({
       return;
     }
     select(result.noticeIds);
-    // The preview card can cover the lower half of a small screen.
-    if (result.noticeIds.length > 0 && lat < viewport.lat) {
-      moveTo(createCamera({lat, lng: viewport.lng}, viewport.zoom));
+    const pin = markers.pins.find(({id}) => result.noticeIds.includes(id));
+    const selectionCamera =
+      pin && getSelectionCamera(pin, viewport, isShortScreen);
+    if (selectionCamera) {
+      moveTo(selectionCamera);
     }
   };
 
