@@ -78,13 +78,13 @@ export function startJobRunner(
     }
   }
 
-  async function supervise(): Promise<void> {
+  async function superviseRunner(): Promise<void> {
     while (!stopController.signal.aborted) {
       await runUntilFailure().catch(pauseAfterFailure);
     }
   }
 
-  const supervision = supervise();
+  const supervision = superviseRunner();
   return () => {
     stopController.abort();
     return supervision;

@@ -14,11 +14,11 @@ import {getEmail} from './seedUsers.js';
 
 /** The samples are activated without moderation, so the models need not be loaded. */
 function skipInference(): Promise<Inference> {
-  const refuse = (): Promise<never> =>
+  const rejectInference = (): Promise<never> =>
     Promise.reject(new Error('The seed loads no inference model'));
   return Promise.resolve({
-    textRecognizer: {recognizeText: refuse},
-    photoClassifier: {classifyPhoto: refuse},
+    textRecognizer: {recognizeText: rejectInference},
+    photoClassifier: {classifyPhoto: rejectInference},
     close: () => Promise.resolve(),
   });
 }

@@ -1,4 +1,4 @@
-export type PhotoVerdict = 'pass' | 'uncertain' | 'reject';
+type PhotoVerdict = 'pass' | 'uncertain' | 'reject';
 
 const UNCERTAIN_FROM_SCORE = 0.5;
 const REJECT_FROM_SCORE = 0.85;

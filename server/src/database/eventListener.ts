@@ -30,7 +30,7 @@ export async function listenForEvents(
     }
   }
 
-  async function connect(): Promise<pg.Client> {
+  async function connectClient(): Promise<pg.Client> {
     const newClient = new pg.Client({...CONNECTION_OPTIONS, connectionString});
     newClient.on('error', error =>
       logger.warn({error}, 'The LISTEN connection failed'),
@@ -44,15 +44,15 @@ export async function listenForEvents(
       throw error;
     }
     newClient.once('end', () => {
-      reconnection = reconnect();
+      reconnection = reconnectClient();
     });
     return newClient;
   }
 
-  async function reconnect(): Promise<void> {
+  async function reconnectClient(): Promise<void> {
     while (!isStopped) {
       try {
-        client = await connect();
+        client = await connectClient();
         handlers.onReconnect();
         return;
       } catch (error) {
@@ -62,7 +62,7 @@ export async function listenForEvents(
     }
   }
 
-  let client = await connect();
+  let client = await connectClient();
   return async () => {
     isStopped = true;
     await reconnection;

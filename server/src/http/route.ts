@@ -48,7 +48,7 @@ export interface Route {
   ): Promise<void>;
 }
 
-async function authorize(
+async function authorizeRequest(
   access: Access,
   header: string | undefined,
   authenticate: Authenticate,
@@ -87,7 +87,7 @@ export function bindRoute<Definition extends RouteDefinition>(
     async handle(dependencies, authenticate, request, response) {
       // The body is read last, so that a refused upload is never buffered.
       const input = {
-        user: await authorize(
+        user: await authorizeRequest(
           access,
           request.headers.authorization,
           authenticate,

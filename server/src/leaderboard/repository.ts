@@ -63,13 +63,15 @@ export function findOwnScore(
   period: Period,
 ): Promise<(ScoreRow & {position: number}) | null> {
   const {scores, values} = getScoreSource(viewerId, period);
-  const isAhead = `(${buildSortKey('rival')}) < (${buildSortKey('score')})`;
+  const isAhead = `(${buildSortKey('other_score')}) < (${buildSortKey(
+    'score',
+  )})`;
   // Subtracting the few unranked users spares the large count a join.
   return queryOptionalRow(
     database,
-    `SELECT ${SCORE_COLUMNS}, 1 + (SELECT count(*)::integer FROM ${scores} rival WHERE ${isAhead}) - (
+    `SELECT ${SCORE_COLUMNS}, 1 + (SELECT count(*)::integer FROM ${scores} other_score WHERE ${isAhead}) - (
        SELECT count(*)::integer FROM profiles profile
-       WHERE ${IS_UNRANKED} AND (SELECT ${isAhead} FROM ${scores} rival WHERE rival.user_id = profile.id)
+       WHERE ${IS_UNRANKED} AND (SELECT ${isAhead} FROM ${scores} other_score WHERE other_score.user_id = profile.id)
      ) AS position
      FROM ${scores} score JOIN profiles profile ON profile.id = score.user_id
      WHERE score.user_id = $1 AND NOT ${IS_UNRANKED}`,

@@ -13,7 +13,7 @@ export interface MapCriteria extends NoticeFilter, Bounds {
 }
 
 /** The listings of one grid cell, at their mean position. */
-export interface CellCount extends Position {
+interface CellCount extends Position {
   x: number;
   y: number;
   count: number;

@@ -21,7 +21,7 @@ function createEvent(
   };
 }
 
-/** The position and status of `notice` decide who hears of it, so for a transition pass its public side. */
+/** The position and status of `notice` select the recipients. For a transition, pass the state in which the notice is public. */
 export function publishNoticeEvent(
   transaction: Transaction,
   type: NoticeEvent['type'],

@@ -16,10 +16,9 @@ import {
   uuid,
 } from '../http/fields.js';
 import {defineRoute} from '../http/routeDefinition.js';
+import {MAX_CONTACT_COUNT} from '../ocr/schemas.js';
 import {photoFile} from '../photos/schemas.js';
 import {publicProfileSchema} from '../profiles/schemas.js';
-
-const MAX_CONTACT_COUNT = 3;
 
 export const noticeStatusSchema = z
   .enum(['Pending', 'Active', 'Rejected', 'Hidden', 'Filled', 'Expired'])

@@ -1,22 +1,14 @@
 import type {RecognizedLine} from '../adapters/inference/types.js';
-import type {Category} from '../vocabulary/categories.js';
 import {suggestCategory} from '../vocabulary/suggestCategory.js';
 import {findEmails} from './emailAddresses.js';
 import {findPhones} from './findPhones.js';
 import {listPhoneCountries} from './phoneNumbers.js';
 import type {PhotoLocale} from './photoLocale.js';
+import type {OcrResult} from './schemas.js';
 import {selectContacts} from './selectContacts.js';
 import {suggestTitle} from './suggestTitle.js';
 
 const MAX_TEXT_LENGTH = 2000;
-
-export interface OcrResult {
-  text: string;
-  phones: string[];
-  emails: string[];
-  suggestedTitle: string;
-  suggestedCategory: Category | null;
-}
 
 export function joinLines(lines: RecognizedLine[]): string {
   return lines.map(line => line.text).join('\n');

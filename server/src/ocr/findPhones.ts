@@ -106,7 +106,7 @@ function parseDigitRun(run: string, parsePhone: PhoneParser): string[] {
   ]
     .map(remainder => partitionGroups(remainder, parsePhone))
     .filter(interpretation => interpretation.length > 0);
-  // With two interpretations, either could be a stranger's number.
+  // With two interpretations, either could be a valid but wrong number.
   return interpretations.length === 1 ? interpretations.flat() : [];
 }
 

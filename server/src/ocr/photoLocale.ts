@@ -14,7 +14,7 @@ const CURRENCY_BY_COUNTRY: Record<string, string> = countryToCurrency;
 const LANGUAGE_BY_COUNTRY: Record<string, SignLanguage> = {HU: 'hu', PL: 'pl'};
 
 /** Returns the ISO 3166-1 code of the position, or null on the high seas. */
-export function getCountryCode(lat: number, lng: number): string | null {
+function getCountryCode(lat: number, lng: number): string | null {
   return iso1A2Code([lng, lat], {level: 'territory'});
 }
 

@@ -4,6 +4,9 @@ import {latitude, longitude, parseNumeric, region} from '../http/fields.js';
 import {defineRoute} from '../http/routeDefinition.js';
 import {photoFile} from '../photos/schemas.js';
 
+/** Per kind of contact, in an OCR result and in a notice. */
+export const MAX_CONTACT_COUNT = 3;
+
 const ocrRequestSchema = z
   .object({
     photo: photoFile,

@@ -1,28 +1,28 @@
 import type {RecognizedLine} from '../adapters/inference/types.js';
+import {MAX_CONTACT_COUNT} from './schemas.js';
 
-const MAX_CONTACT_COUNT = 3;
 const MIN_VOTE_COUNT = 2;
-/** The factor by which a contact has to outvote its rivals. */
+/** The minimum ratio of readings that support a contact to readings that contradict it. */
 const MIN_VOTE_RATIO = 2;
 /** A contact on this many lines is the text of tear-off strips. */
 const MIN_REPETITION_COUNT = 3;
 
 type ContactFinder = (text: string) => string[];
 
-/** Each ballot lists the contacts that one reading of the line contains. */
-function countBallots(ballots: string[][]): string[] {
-  return [...new Set(ballots.flat())].filter(candidate => {
-    const supportingBallots = ballots.filter(ballot =>
-      ballot.includes(candidate),
+/** Each element of `readings` lists the contacts that one reading of the line contains. */
+function selectMajorityContacts(readings: string[][]): string[] {
+  return [...new Set(readings.flat())].filter(candidate => {
+    const supportingReadings = readings.filter(reading =>
+      reading.includes(candidate),
     );
-    // A line can hold several contacts, which are no rivals of each other.
-    const compatibleContacts = supportingBallots.flat();
-    const opposingBallots = ballots.filter(ballot =>
-      ballot.some(contact => !compatibleContacts.includes(contact)),
+    // A line can hold several contacts, which do not contradict each other.
+    const compatibleContacts = supportingReadings.flat();
+    const opposingReadings = readings.filter(reading =>
+      reading.some(contact => !compatibleContacts.includes(contact)),
     );
     return (
-      supportingBallots.length >= Math.min(MIN_VOTE_COUNT, ballots.length) &&
-      supportingBallots.length >= MIN_VOTE_RATIO * opposingBallots.length
+      supportingReadings.length >= Math.min(MIN_VOTE_COUNT, readings.length) &&
+      supportingReadings.length >= MIN_VOTE_RATIO * opposingReadings.length
     );
   });
 }
@@ -46,7 +46,7 @@ export function selectContacts(
   findContacts: ContactFinder,
 ): string[] {
   const occurrences = lines.flatMap((line, index) =>
-    countBallots(
+    selectMajorityContacts(
       (line.readings ?? [line.text]).map(text =>
         findContacts(getLabel(lines[index - 1]) + text),
       ),

@@ -39,12 +39,11 @@ export async function getRecognizedLines(
   const lines = await textRecognizer
     .recognizeText(await loadJpeg(), options)
     .catch((cause: unknown) => {
-      throw new ApiError(
-        'ocrUnavailable',
-        cause instanceof InferenceSaturatedError
-          ? {retryAfterSeconds: cause.retryAfterSeconds}
-          : {retryAfterSeconds: RETRY_AFTER_SECONDS, cause},
-      );
+      throw new ApiError('ocrUnavailable', {
+        retryAfterSeconds: RETRY_AFTER_SECONDS,
+        // A full queue is expected under load, and a cause would be logged.
+        cause: cause instanceof InferenceSaturatedError ? undefined : cause,
+      });
     });
   await saveRecognizedLines(
     pool,

@@ -19,7 +19,7 @@ export class EventDispatcher {
   enqueueEvent(payload: string): void {
     const {dependencies, registry} = this;
     const event = JSON.parse(payload) as DatabaseEvent;
-    const dispatch = (): Promise<void> =>
+    const dispatchEvent = (): Promise<void> =>
       ('userId' in event
         ? dispatchUserEvent(dependencies, registry, event)
         : dispatchNoticeEvent(dependencies, registry, event)
@@ -28,10 +28,10 @@ export class EventDispatcher {
         throw error;
       });
     if ('userId' in event) {
-      this.enqueue(dispatch);
+      this.enqueue(dispatchEvent);
     } else {
       // A notice event sends the current state, so a burst of votes needs only one broadcast.
-      this.enqueueOnce(payload, dispatch);
+      this.enqueueOnce(payload, dispatchEvent);
     }
   }
 

@@ -31,7 +31,7 @@ async function signOutConnection(
   }
 }
 
-async function subscribe(
+async function applySubscription(
   dependencies: Dependencies,
   registry: ConnectionRegistry,
   connection: Connection,
@@ -94,7 +94,12 @@ export async function serveSocket(
     queue = queue
       .then(() =>
         socket.readyState === WebSocket.OPEN
-          ? subscribe(dependencies, registry, connection, data.toString())
+          ? applySubscription(
+              dependencies,
+              registry,
+              connection,
+              data.toString(),
+            )
           : undefined,
       )
       .catch(handleFailure);

@@ -1,9 +1,7 @@
 import {findConcepts} from './findConcepts.js';
 import type {Term} from './terms.js';
 
-export type {Term};
-
-export interface SynonymMatch {
+interface SynonymMatch {
   startIndex: number;
   wordCount: number;
   /** Every name of the matched concept, in the three languages. */

@@ -22,7 +22,7 @@ import {
 } from '../support/factories.js';
 import {listTables} from '../support/testDatabase.js';
 import {useTestServer} from '../support/testServer.js';
-import {subscribe} from '../support/testSocket.js';
+import {openSubscription} from '../support/testSocket.js';
 
 const server = useTestServer();
 
@@ -70,7 +70,7 @@ async function useEveryFeature(user: TestUser, other: TestUser): Promise<void> {
     .post('/auth/code')
     .send({email: user.email})
     .expect(200);
-  await subscribe(server, {token: user.token});
+  await openSubscription(server, {token: user.token});
 
   server.fakes.recognizeText.mockResolvedValue(createRecognizedLines([MARKER]));
   const own = await publishNotice(server, user, {fields: {title: MARKER}});
@@ -121,7 +121,7 @@ async function useEveryFeature(user: TestUser, other: TestUser): Promise<void> {
 describe('DELETE /me, before its job', () => {
   it('ends the sessions and sockets', async () => {
     const user = await createUser(server);
-    const client = await subscribe(server, {token: user.token});
+    const client = await openSubscription(server, {token: user.token});
 
     await server.request(user).delete('/me').expect(200);
 
@@ -154,7 +154,7 @@ describe('DELETE /me, before its job', () => {
   it("withdraws the user's notices and photos from other devices", async () => {
     const user = await createUser(server);
     const {id, photoUrl} = await publishNotice(server, user);
-    const client = await subscribe(server);
+    const client = await openSubscription(server);
 
     await server.request(user).delete('/me');
 

@@ -8,7 +8,7 @@ import {
 } from '../support/actions.js';
 import {createNotice, createUser, type TestUser} from '../support/factories.js';
 import {useTestServer} from '../support/testServer.js';
-import {subscribe} from '../support/testSocket.js';
+import {openSubscription} from '../support/testSocket.js';
 
 const server = useTestServer();
 const BUSINESS_EMAIL = 'owner@cafe-duna.example';
@@ -142,7 +142,7 @@ describe('POST /notices/{id}/claims', () => {
 describe('approving a claim', () => {
   it('verifies the notice for live clients', async () => {
     const {id, claimant} = await createPendingClaim();
-    const client = await subscribe(server);
+    const client = await openSubscription(server);
 
     await applyDecision(server, SET_STATE, [id, 'Approved']);
 
@@ -154,11 +154,11 @@ describe('approving a claim', () => {
 
   it("rejects the notice's other Pending claims", async () => {
     const {id, noticeId} = await createPendingClaim();
-    const rival = await createPendingClaim(noticeId);
+    const otherClaim = await createPendingClaim(noticeId);
 
     await applyDecision(server, SET_STATE, [id, 'Approved']);
 
-    expect(await listClaims(rival.claimant)).toMatchObject([
+    expect(await listClaims(otherClaim.claimant)).toMatchObject([
       {state: 'Rejected'},
     ]);
   });

@@ -1,7 +1,7 @@
 import {describe, expect, it} from 'vitest';
 import {getNotice, getProfile, requestPublish} from '../support/actions.js';
 import {createUser} from '../support/factories.js';
-import {subscribe} from '../support/testSocket.js';
+import {openSubscription} from '../support/testSocket.js';
 import {DatabaseProxy} from './support/databaseProxy.js';
 import {
   type ServerProcess,
@@ -36,7 +36,7 @@ describe('a database outage', () => {
 
   it('is followed by a resync, and then by jobs and events as before', async () => {
     const {proxy, api} = await startBehindProxy();
-    const client = await subscribe(api);
+    const client = await openSubscription(api);
 
     proxy.startOutage();
     await api.request().get('/health').expect(503);

@@ -11,7 +11,7 @@ import {
   requestReport,
 } from '../support/actions.js';
 import {createNotice, createUser} from '../support/factories.js';
-import {subscribe} from '../support/testSocket.js';
+import {openSubscription} from '../support/testSocket.js';
 import {
   type ServerProcess,
   startProcess,
@@ -68,7 +68,9 @@ describe("a moderator's decision while no server runs jobs", () => {
 describe('two processes on one database', () => {
   it('run each job once, and announce its result to the clients of both', async () => {
     const processes = await startTwoProcesses();
-    const clients = await Promise.all(processes.map(api => subscribe(api)));
+    const clients = await Promise.all(
+      processes.map(api => openSubscription(api)),
+    );
     const user = await createUser(server);
 
     const responses = await Promise.all(

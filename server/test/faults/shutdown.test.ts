@@ -7,7 +7,7 @@ import {
   createUsers,
   type TestUser,
 } from '../support/factories.js';
-import {subscribe} from '../support/testSocket.js';
+import {openSubscription} from '../support/testSocket.js';
 import {
   type ServerProcess,
   startProcess,
@@ -62,7 +62,7 @@ describe('SIGTERM', () => {
 
   it('closes the sockets, and finishes the running job before it exits', async () => {
     const api = await startProcess(server, {isCheckPaused: true});
-    const client = await subscribe(api);
+    const client = await openSubscription(api);
     const {body} = await requestPublish(api, await createUser(server));
     await api.waitForCheck();
 

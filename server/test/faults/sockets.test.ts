@@ -3,7 +3,7 @@ import {publishEvent} from '../../src/database/events.js';
 import {publishNotice} from '../support/actions.js';
 import {BUDAPEST, createNotice, createUser} from '../support/factories.js';
 import {useTestServer} from '../support/testServer.js';
-import {subscribe, type TestSocket} from '../support/testSocket.js';
+import {openSubscription, type TestSocket} from '../support/testSocket.js';
 
 const server = useTestServer();
 const ABNORMAL_CLOSURE = 1006;
@@ -21,8 +21,8 @@ describe('a client that floods its socket', () => {
   ])(
     'with %s is dropped, and another still gets events',
     async (_kind, sendFrame) => {
-      const flooder = await subscribe(server);
-      const bystander = await subscribe(server);
+      const flooder = await openSubscription(server);
+      const otherClient = await openSubscription(server);
 
       for (let count = 0; count < FLOOD_FRAME_COUNT; count += 1) {
         sendFrame(flooder);
@@ -30,7 +30,9 @@ describe('a client that floods its socket', () => {
       const {id} = await publishNotice(server, await createUser(server));
 
       expect(await flooder.closed).toBe(ABNORMAL_CLOSURE);
-      expect((await bystander.takeMessage('notice.active')).noticeId).toBe(id);
+      expect((await otherClient.takeMessage('notice.active')).noticeId).toBe(
+        id,
+      );
     },
   );
 });
@@ -43,8 +45,8 @@ describe('a client that stops reading', () => {
       emails: ['a'.repeat(256 * 1024)],
     });
     const {token} = await createUser(server);
-    const stalled = await subscribe(server, {token});
-    const bystander = await subscribe(server);
+    const stalled = await openSubscription(server, {token});
+    const otherClient = await openSubscription(server);
     stalled.socket.pause();
 
     while ((await countPresences()) > 0) {
@@ -55,11 +57,11 @@ describe('a client that stops reading', () => {
         ...BUDAPEST,
         isBroadcast: true,
       });
-      await bystander.takeMessage('notice.updated');
+      await otherClient.takeMessage('notice.updated');
     }
     stalled.socket.resume();
 
     expect(await stalled.closed).toBe(ABNORMAL_CLOSURE);
-    expect(bystander.socket.readyState).toBe(bystander.socket.OPEN);
+    expect(otherClient.socket.readyState).toBe(otherClient.socket.OPEN);
   });
 });

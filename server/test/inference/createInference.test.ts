@@ -13,10 +13,8 @@ import {
   type RecognizedLine,
 } from '../../src/adapters/inference/types.js';
 import {judgePhotoScore} from '../../src/contentRules/judgePhotoScore.js';
-import {
-  extractOcrResult,
-  type OcrResult,
-} from '../../src/ocr/extractOcrResult.js';
+import {extractOcrResult} from '../../src/ocr/extractOcrResult.js';
+import type {OcrResult} from '../../src/ocr/schemas.js';
 
 let inference: Inference;
 

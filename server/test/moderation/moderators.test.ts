@@ -6,6 +6,7 @@ import type {Notice} from '../../src/notices/schemas.js';
 import {DAY_MS} from '../../src/utils/time.js';
 import {
   getNotice,
+  getStatusCode,
   getProfile,
   publishNotice,
   requestComment,
@@ -50,10 +51,6 @@ async function createFlaggedNotice(): Promise<Notice & {user: TestUser}> {
   const user = await createUser(server);
   server.fakes.classifyPhoto.mockResolvedValueOnce(0.6);
   return {...(await publishNotice(server, user)), user};
-}
-
-async function getStatusCode(url: string): Promise<number> {
-  return (await fetch(url, {method: 'HEAD'})).status;
 }
 
 describe('photo_queue', () => {

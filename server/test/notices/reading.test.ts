@@ -2,15 +2,16 @@ import {randomUUID} from 'node:crypto';
 import {describe, expect, it} from 'vitest';
 import type {Notice} from '../../src/notices/schemas.js';
 import {HOUR_MS} from '../../src/utils/time.js';
-import {getNotice, publishNotice, requestPublish} from '../support/actions.js';
+import {
+  getNotice,
+  getStatusCode,
+  publishNotice,
+  requestPublish,
+} from '../support/actions.js';
 import {createNotice, createUser} from '../support/factories.js';
 import {useTestServer} from '../support/testServer.js';
 
 const server = useTestServer();
-
-async function getStatusCode(url: string | null): Promise<number> {
-  return (await fetch(url ?? '', {method: 'HEAD'})).status;
-}
 
 describe('GET /notices/{id}', () => {
   it.each(['Active', 'Filled', 'Expired'])(

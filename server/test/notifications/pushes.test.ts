@@ -14,7 +14,7 @@ import {
   type TestUser,
 } from '../support/factories.js';
 import {useTestServer} from '../support/testServer.js';
-import {subscribe} from '../support/testSocket.js';
+import {openSubscription} from '../support/testSocket.js';
 
 const server = useTestServer();
 const PAYLOAD = {
@@ -174,7 +174,7 @@ describe('the limit of 5 pushes a day', () => {
 describe('the WebSocket gateway', () => {
   it("delivers to the registered device's socket", async () => {
     const user = await createUserWithDevice();
-    const client = await subscribe(server, {token: user.token});
+    const client = await openSubscription(server, {token: user.token});
 
     expect(
       await createWebSocketPushGateway(server.pool).send(user.id, PAYLOAD),
@@ -187,7 +187,7 @@ describe('the WebSocket gateway', () => {
 
   it('reports no delivery when only an unregistered device is connected', async () => {
     const user = await createUserWithDevice();
-    await subscribe(server, {
+    await openSubscription(server, {
       token: (await requestSignIn(server, user.email)).body.token,
     });
 
@@ -198,7 +198,7 @@ describe('the WebSocket gateway', () => {
 
   it('reports no delivery once the socket has closed', async () => {
     const user = await createUserWithDevice();
-    const client = await subscribe(server, {token: user.token});
+    const client = await openSubscription(server, {token: user.token});
 
     client.socket.close();
 

@@ -1,9 +1,7 @@
 import {describe, expect, it} from 'vitest';
 
-import {
-  extractOcrResult,
-  type OcrResult,
-} from '../../src/ocr/extractOcrResult.js';
+import {extractOcrResult} from '../../src/ocr/extractOcrResult.js';
+import type {OcrResult} from '../../src/ocr/schemas.js';
 import type {PhotoLocale} from '../../src/ocr/photoLocale.js';
 import {createRecognizedLines} from './createRecognizedLines.js';
 

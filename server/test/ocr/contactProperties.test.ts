@@ -3,10 +3,8 @@ import {isValidPhoneNumber} from 'libphonenumber-js/max';
 import {describe, expect, it} from 'vitest';
 
 import {normalizeTypedEmail} from '../../src/ocr/emailAddresses.js';
-import {
-  extractOcrResult,
-  type OcrResult,
-} from '../../src/ocr/extractOcrResult.js';
+import {extractOcrResult} from '../../src/ocr/extractOcrResult.js';
+import type {OcrResult} from '../../src/ocr/schemas.js';
 import {normalizeTypedPhone} from '../../src/ocr/phoneNumbers.js';
 import {createRecognizedLines} from './createRecognizedLines.js';
 

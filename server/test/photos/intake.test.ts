@@ -50,7 +50,7 @@ function readHeic(): Promise<Buffer> {
   return readFile(new URL('fixtures/rotated.heic', import.meta.url));
 }
 
-async function truncate(file: Promise<Buffer>): Promise<Buffer> {
+async function truncateFile(file: Promise<Buffer>): Promise<Buffer> {
   const content = await file;
   return content.subarray(0, content.length * 0.9);
 }
@@ -190,13 +190,13 @@ describe('a refused photo', () => {
       'a truncated JPEG',
       400,
       'photoCorrupt',
-      () => truncate(createNoise(200, 200).jpeg().toBuffer()),
+      () => truncateFile(createNoise(200, 200).jpeg().toBuffer()),
     ],
     [
       'a truncated PNG',
       400,
       'photoCorrupt',
-      () => truncate(createNoise(200, 200).png().toBuffer()),
+      () => truncateFile(createNoise(200, 200).png().toBuffer()),
     ],
     [
       'a truncated HEIC',

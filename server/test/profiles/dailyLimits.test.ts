@@ -70,12 +70,12 @@ describe('the limit of 30 comments a day', () => {
   it('neither counts nor refuses a replay', async () => {
     const user = await createUser(server);
     const notice = await createNotice(server);
-    const replay = (): Promise<Response> =>
+    const replayRequest = (): Promise<Response> =>
       requestComment(server, user, notice.id, {}, 'key');
-    await countSuccesses(3, replay);
+    await countSuccesses(3, replayRequest);
 
     expect(await countSuccesses(30, () => commentOnNewNotice(user))).toBe(29);
-    expect((await replay()).status).toBe(201);
+    expect((await replayRequest()).status).toBe(201);
   });
 
   it.each([

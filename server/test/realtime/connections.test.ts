@@ -4,7 +4,11 @@ import {EVENT_CHANNEL} from '../../src/database/events.js';
 import {publishNotice} from '../support/actions.js';
 import {createUser} from '../support/factories.js';
 import {useTestServer} from '../support/testServer.js';
-import {openSocket, subscribe, type TestSocket} from '../support/testSocket.js';
+import {
+  openSocket,
+  openSubscription,
+  type TestSocket,
+} from '../support/testSocket.js';
 
 const server = useTestServer();
 const ABNORMAL_CLOSURE = 1006;
@@ -50,7 +54,7 @@ describe('a socket', () => {
 
   it('is closed when its session ends', async () => {
     const user = await createUser(server);
-    const client = await subscribe(server, {token: user.token});
+    const client = await openSubscription(server, {token: user.token});
 
     await server.request(user).delete('/auth/session');
 
@@ -60,7 +64,7 @@ describe('a socket', () => {
 
 describe('the heartbeat', () => {
   it('keeps a responsive subscriber open', async () => {
-    const client = await subscribe(server);
+    const client = await openSubscription(server);
 
     for (let count = 0; count < 4; count += 1) {
       await exchangeHeartbeat(client);
@@ -70,7 +74,7 @@ describe('the heartbeat', () => {
   });
 
   it('drops a subscriber that stops answering', async () => {
-    const client = await subscribe(server);
+    const client = await openSubscription(server);
     client.socket.pause();
 
     for (let count = 0; count < 3; count += 1) {
@@ -94,7 +98,7 @@ describe('the heartbeat', () => {
 
 describe('the LISTEN connection', () => {
   it('is reopened after a failure, with a resync and then events', async () => {
-    const client = await subscribe(server);
+    const client = await openSubscription(server);
 
     await server.query(
       'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND query = $1',
@@ -107,7 +111,7 @@ describe('the LISTEN connection', () => {
   });
 
   it('survives a payload that is not an event', async () => {
-    const client = await subscribe(server);
+    const client = await openSubscription(server);
 
     await server.query(`NOTIFY ${EVENT_CHANNEL}`);
     await server.query(`NOTIFY ${EVENT_CHANNEL}, 'test'`);

@@ -13,7 +13,7 @@ import {
   WARSAW,
 } from '../support/factories.js';
 import {useTestServer} from '../support/testServer.js';
-import {subscribe, type TestSocket} from '../support/testSocket.js';
+import {openSubscription, type TestSocket} from '../support/testSocket.js';
 
 const server = useTestServer();
 
@@ -29,7 +29,7 @@ async function listReceivedTypes(client: TestSocket): Promise<string[]> {
 
 describe('notice.active', () => {
   it('carries the notice to a guest 2 km away', async () => {
-    const client = await subscribe(server, {
+    const client = await openSubscription(server, {
       ...moveNorth(BUDAPEST, 2),
       radiusKm: 3,
     });
@@ -44,7 +44,7 @@ describe('notice.active', () => {
   });
 
   it('does not reach a client outside the radius', async () => {
-    const client = await subscribe(server, {radiusKm: 3});
+    const client = await openSubscription(server, {radiusKm: 3});
 
     await publishNotice(server, await createUser(server), {
       fields: {...moveNorth(BUDAPEST, 3.1)},
@@ -54,7 +54,7 @@ describe('notice.active', () => {
   });
 
   it('reaches a client whose map shows the position', async () => {
-    const client = await subscribe(server, {
+    const client = await openSubscription(server, {
       ...WARSAW,
       bounds: {west: 19, south: 47, east: 20, north: 48},
     });
@@ -65,7 +65,7 @@ describe('notice.active', () => {
   });
 
   it('follows the latest subscription only', async () => {
-    const client = await subscribe(server, WARSAW);
+    const client = await openSubscription(server, WARSAW);
     client.sendSubscription(BUDAPEST);
     await client.takeMessage('subscribed');
 
@@ -79,7 +79,7 @@ describe('notice.active', () => {
   it('does not reach a user who blocked the poster after subscribing', async () => {
     const poster = await createUser(server);
     const blocker = await createUser(server);
-    const client = await subscribe(server, {token: blocker.token});
+    const client = await openSubscription(server, {token: blocker.token});
     await server.request(blocker).put(`/blocks/${poster.id}`);
 
     await publishNotice(server, poster);
@@ -91,7 +91,10 @@ describe('notice.active', () => {
 describe('notice.updated', () => {
   it('tells the poster the moderation result at any distance', async () => {
     const poster = await createUser(server);
-    const client = await subscribe(server, {...WARSAW, token: poster.token});
+    const client = await openSubscription(server, {
+      ...WARSAW,
+      token: poster.token,
+    });
 
     await publishNotice(server, poster);
 
@@ -103,8 +106,8 @@ describe('notice.updated', () => {
 
   it('tells only the poster of a rejection', async () => {
     const poster = await createUser(server);
-    const posterClient = await subscribe(server, {token: poster.token});
-    const guestClient = await subscribe(server);
+    const posterClient = await openSubscription(server, {token: poster.token});
+    const guestClient = await openSubscription(server);
     server.fakes.classifyPhoto.mockResolvedValue(1);
 
     await publishNotice(server, poster);
@@ -123,8 +126,8 @@ describe('notice.updated', () => {
     const {id} = await createNotice(server);
     await requestVote(server, voter, id, 'filled');
     const clients = [
-      await subscribe(server, {token: voter.token}),
-      await subscribe(server),
+      await openSubscription(server, {token: voter.token}),
+      await openSubscription(server),
     ];
 
     await requestComment(server, await createUser(server), id);
@@ -140,7 +143,7 @@ describe('notice.updated', () => {
 
   it('announces a notice that votes have Filled', async () => {
     const {id} = await createNotice(server);
-    const client = await subscribe(server);
+    const client = await openSubscription(server);
 
     await Promise.all(
       (
@@ -157,7 +160,7 @@ describe('notice.updated', () => {
   it('announces a deletion without content', async () => {
     const poster = await createUser(server);
     const {id} = await createNotice(server, poster);
-    const client = await subscribe(server);
+    const client = await openSubscription(server);
 
     await server.request(poster).delete(`/notices/${id}`);
 
@@ -172,7 +175,7 @@ describe('notice.updated', () => {
   it('reaches the old position of a moved pin', async () => {
     const poster = await createUser(server);
     const {id} = await createNotice(server, poster);
-    const client = await subscribe(server);
+    const client = await openSubscription(server);
 
     await server.request(poster).patch(`/notices/${id}`).send(WARSAW);
 
@@ -185,7 +188,7 @@ describe('notice.updated', () => {
 describe('vote.changed', () => {
   it('carries the counts to a distant client that follows the notice', async () => {
     const {id} = await createNotice(server);
-    const client = await subscribe(server, {...WARSAW, noticeIds: [id]});
+    const client = await openSubscription(server, {...WARSAW, noticeIds: [id]});
 
     await requestVote(server, await createUser(server), id, 'open');
 
@@ -200,7 +203,7 @@ describe('vote.changed', () => {
   it("tells a voter that the counts include the voter's own vote", async () => {
     const {id} = await createNotice(server);
     const voter = await createUser(server);
-    const client = await subscribe(server, {token: voter.token});
+    const client = await openSubscription(server, {token: voter.token});
 
     await requestVote(server, voter, id, 'open');
 
@@ -212,7 +215,7 @@ describe('vote.changed', () => {
 
   it('ends a burst with the final counts', async () => {
     const {id} = await createNotice(server);
-    const client = await subscribe(server);
+    const client = await openSubscription(server);
 
     await Promise.all(
       (
@@ -229,7 +232,7 @@ describe('vote.changed', () => {
 describe("a user's own events", () => {
   it('include xp.changed with the new profile', async () => {
     const user = await createUser(server);
-    const client = await subscribe(server, {token: user.token});
+    const client = await openSubscription(server, {token: user.token});
 
     await publishNotice(server, user);
 
@@ -242,7 +245,7 @@ describe("a user's own events", () => {
 
   it('include notification.created', async () => {
     const poster = await createUser(server);
-    const client = await subscribe(server, {token: poster.token});
+    const client = await openSubscription(server, {token: poster.token});
 
     await requestComment(
       server,
@@ -260,7 +263,7 @@ describe("a user's own events", () => {
 
   it('stop when the client subscribes again without a token', async () => {
     const user = await createUser(server);
-    const client = await subscribe(server, {token: user.token});
+    const client = await openSubscription(server, {token: user.token});
     client.sendSubscription();
     await client.takeMessage('subscribed');
 

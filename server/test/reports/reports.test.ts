@@ -16,7 +16,7 @@ import {
   type TestUser,
 } from '../support/factories.js';
 import {useTestServer} from '../support/testServer.js';
-import {subscribe} from '../support/testSocket.js';
+import {openSubscription} from '../support/testSocket.js';
 
 const server = useTestServer();
 const UPHOLD_ONE =
@@ -155,7 +155,7 @@ describe('dismissing the reports', () => {
   });
 
   it('broadcasts the notice that hiding had withdrawn', async () => {
-    const client = await subscribe(server);
+    const client = await openSubscription(server);
     const {id} = await createHiddenNotice();
     expect(await client.takeMessage('notice.updated')).toMatchObject({
       noticeId: id,
@@ -221,7 +221,7 @@ describe('upholding a report', () => {
     const user = await createUser(server);
     const {id} = await createNotice(server, user);
     await reportByUsers(1, 'user', user.id);
-    const client = await subscribe(server);
+    const client = await openSubscription(server);
 
     await applyDecision(server, UPHOLD_ONE);
 

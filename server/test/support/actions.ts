@@ -172,3 +172,7 @@ export async function applyDecision(
   await server.query(statement, values);
   await server.drainJobs();
 }
+
+export async function getStatusCode(url: string | null): Promise<number> {
+  return (await fetch(url ?? '', {method: 'HEAD'})).status;
+}

@@ -62,7 +62,7 @@ export async function openSocket(server: {url: string}): Promise<TestSocket> {
   return client;
 }
 
-export async function subscribe(
+export async function openSubscription(
   server: {url: string},
   subscription?: Partial<SubscribeMessage>,
 ): Promise<TestSocket> {

@@ -46,8 +46,6 @@ export interface PhotoClassifier {
 }
 
 export class InferenceSaturatedError extends Error {
-  readonly retryAfterSeconds = 5;
-
   constructor() {
     super('The queue of interactive inference calls is full');
     this.name = 'InferenceSaturatedError';
