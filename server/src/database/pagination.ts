@@ -38,6 +38,19 @@ export function parseCursor(text: string | undefined): Cursor {
   return {createdAt: new Date(time), id};
 }
 
+/** Returns the rows of two queries with the same cursor, each once, in the order of a list. */
+export function mergeRows<Row extends Cursor>(
+  first: Row[],
+  second: Row[],
+): Row[] {
+  const rowsById = new Map([...first, ...second].map(row => [row.id, row]));
+  return [...rowsById.values()].sort(
+    (left, right) =>
+      right.createdAt.getTime() - left.createdAt.getTime() ||
+      (left.id < right.id ? 1 : -1),
+  );
+}
+
 /** `rows` is the result of a query with `LIMIT PAGE_SIZE + 1`. */
 export function createPage<Row extends Cursor, Item>(
   rows: Row[],

@@ -1,7 +1,6 @@
 import type {Database} from '../database/queries.js';
 import {findSynonyms} from '../vocabulary/findSynonyms.js';
 import {VOCABULARY_WORDS} from '../vocabulary/findConcepts.js';
-import {listQueryWords} from './queryWords.js';
 import {findMostFrequentWord} from './repository.js';
 import {buildTsquery} from './tsquery.js';
 import {isCorrectable, listEdits} from './typos.js';
@@ -36,15 +35,14 @@ async function correctWord(database: Database, word: string): Promise<string> {
 }
 
 /**
- * Runs `findRows` with the tsquery of `text`. Only if nothing matches does it try again with typos corrected,
- * so every page of one search uses the same spelling.
+ * Runs `findRows` with the tsquery of `words` (from `listQueryWords`). Only if nothing matches does it try again
+ * with typos corrected, so every page of one search uses the same spelling.
  */
 export async function runSearch<Row>(
   database: Database,
-  text: string,
+  words: string[],
   findRows: (tsquery: string) => Promise<Row[]>,
 ): Promise<Row[]> {
-  const words = listQueryWords(text);
   if (words.length === 0) {
     return [];
   }

@@ -66,6 +66,8 @@ describe('matching', () => {
     ['waiter', 'Felszolgálót keresünk'],
     ['waiter', 'Zatrudnię kelnerkę'],
     ['pincér', 'Waiting staff wanted'],
+    ['sprzątaczka', 'Praca przy sprzątaniu'],
+    ['raktári munkás', 'Raktárost felveszünk'],
     ['kitchen porter', 'Konyhai kisegítőt keresünk'],
     ['pomoc do kuchni', 'Kitchen assistant'],
     ['waitr', 'Felszolgálót keresünk'],

@@ -6,7 +6,7 @@ export const MANUAL_ROLES: ConceptTable = {
     {
       en: `warehouse worker*, warehouse operative*, warehouse assistant*,
         warehouse associate*, warehouse staff, storeman, storekeeper*`,
-      hu: 'raktáros*, raktári dolgozó*, raktári munkatárs*',
+      hu: 'raktáros*, raktári dolgozó*, raktári munkás*, raktári munkatárs*',
       pl: 'magazynier*, pracownik* magazyn*',
     },
     {

@@ -134,7 +134,7 @@ export const SERVICE_ROLES: ConceptTable = {
       en: `cleaner*, janitor*, custodian*, cleaning staff, cleaning lady,
         cleaning operative*`,
       hu: 'takarító*',
-      pl: 'sprzątacz*, sprzątając*',
+      pl: 'sprzątacz*, sprzątając*, do sprzątania, przy sprzątaniu',
     },
     {
       en: 'housekeeper*, room attendant*, chambermaid*, maid, maids',
