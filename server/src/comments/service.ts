@@ -5,10 +5,10 @@ import type {Dependencies} from '../dependencies.js';
 import {ApiError, assertNoFieldErrors} from '../http/errors.js';
 import {findOffensiveFields} from '../http/offensiveFields.js';
 import {publishNoticeEvent} from '../notices/events.js';
+import {notifyPosterAndOwner} from '../notices/notifications.js';
 import {recountNotice} from '../notices/repository.js';
 import {isPublicStatus} from '../notices/serialization.js';
 import {getNotice, lockVisibleNotice} from '../notices/service.js';
-import {createNotification} from '../notifications/service.js';
 import {consumeDailyLimit} from '../profiles/dailyLimits.js';
 import {getRank} from '../profiles/ranks.js';
 import {lockCallerProfile} from '../profiles/service.js';
@@ -102,15 +102,10 @@ async function recordComment(
     'notice.updated',
     await recountNotice(transaction, noticeId),
   );
-  await createNotification(
+  await notifyPosterAndOwner(
     transaction,
-    {
-      userId: notice.posterId,
-      kind: 'comment',
-      noticeId,
-      actorId: authorId,
-      commentId: comment.id,
-    },
+    notice,
+    {kind: 'comment', actorId: authorId, commentId: comment.id},
     now,
   );
   return comment;

@@ -8,6 +8,7 @@ import {
 import {addMilliseconds, DAY_MS} from '../utils/time.js';
 import {awardShareXp, reverseShareXp} from '../xp/service.js';
 import {publishNoticeEvent} from './events.js';
+import {notifyPosterAndOwner} from './notifications.js';
 import type {FlagReason, NoticeRecord} from './repository.js';
 import {isPublicStatus} from './serialization.js';
 import {
@@ -118,9 +119,10 @@ export async function rejectNotice(
   await enqueueCleanup(transaction, notice);
   await publishNoticeEvent(transaction, 'notice.updated', notice);
   await reverseShareXp(transaction, notice.posterId, notice.id, now);
-  await createNotification(
+  await notifyPosterAndOwner(
     transaction,
-    {userId: notice.posterId, noticeId: notice.id, kind: 'noticeRejected'},
+    notice,
+    {kind: 'noticeRejected'},
     now,
   );
 }
@@ -136,11 +138,7 @@ export async function hideNotice(
   }
   await saveStatus(transaction, notice.id, 'Hidden');
   await publishNoticeEvent(transaction, 'notice.updated', notice);
-  await createNotification(
-    transaction,
-    {userId: notice.posterId, noticeId: notice.id, kind: 'noticeHidden'},
-    now,
-  );
+  await notifyPosterAndOwner(transaction, notice, {kind: 'noticeHidden'}, now);
 }
 
 /** Hidden → the previous status, or Expired if that was Active and its time ran out meanwhile. */

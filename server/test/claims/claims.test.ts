@@ -1,10 +1,13 @@
 import {describe, expect, it} from 'vitest';
 import type {Claim} from '../../src/claims/schemas.js';
+import type {NotificationList} from '../../src/notifications/schemas.js';
 import {
   applyDecision,
   getNotice,
+  requestComment,
   requestEmailClaim,
   requestPhotoClaim,
+  requestReport,
 } from '../support/actions.js';
 import {createNotice, createUser, type TestUser} from '../support/factories.js';
 import {useTestServer} from '../support/testServer.js';
@@ -188,6 +191,33 @@ describe('approving a claim', () => {
     await applyDecision(server, SET_STATE, [id, 'Rejected']);
 
     expect((await getNotice(server, noticeId)).verified).toBe(false);
+  });
+});
+
+describe('the owner of an approved claim', () => {
+  async function listNotificationKinds(user: TestUser): Promise<string[]> {
+    const {body} = await server.request(user).get('/notifications').expect(200);
+    const {items}: NotificationList = body;
+    return items.map(({kind}) => kind);
+  }
+
+  it('is notified of a comment', async () => {
+    const {id, noticeId, claimant} = await createPendingClaim();
+    await applyDecision(server, SET_STATE, [id, 'Approved']);
+
+    await requestComment(server, await createUser(server), noticeId);
+
+    expect(await listNotificationKinds(claimant)).toContain('comment');
+  });
+
+  it('is notified when a moderator removes the notice', async () => {
+    const {id, noticeId, claimant} = await createPendingClaim();
+    await applyDecision(server, SET_STATE, [id, 'Approved']);
+    await requestReport(server, await createUser(server), 'notice', noticeId);
+
+    await applyDecision(server, "UPDATE reports SET state = 'Upheld'");
+
+    expect(await listNotificationKinds(claimant)).toContain('noticeRejected');
   });
 });
 
