@@ -107,7 +107,17 @@ SELECT report.id, report.created_at, report.target_type, report.target_id, repor
   count(*) OVER (PARTITION BY report.target_type, report.target_id) AS open_report_count,
   author.display_name AS author_name, notice.status AS notice_status, notice.title,
   coalesce(notice.body, comment.text) AS text, notice.business_name, notice.phones, notice.emails,
-  link.url AS photo_url
+  notice.claim_owner_id IS NOT NULL AS is_verified, link.url AS photo_url,
+  (SELECT title FROM notices WHERE id = comment.notice_id) AS commented_notice_title,
+  ARRAY(
+    SELECT concat_ws(': ', title, nullif(body, '')) FROM notices
+    WHERE report.target_type = 'user' AND poster_id = author.id AND status <> 'Deleted'
+    ORDER BY created_at DESC LIMIT 10
+  ) AS recent_notices,
+  ARRAY(
+    SELECT text FROM comments WHERE report.target_type = 'user' AND author_id = author.id
+    ORDER BY created_at DESC LIMIT 10
+  ) AS recent_comments
 FROM reports report
 LEFT JOIN notices notice ON report.target_type = 'notice' AND notice.id = report.target_id AND notice.status <> 'Deleted'
 LEFT JOIN comments comment ON report.target_type = 'comment' AND comment.id = report.target_id
@@ -131,7 +141,7 @@ ORDER BY claim.created_at;
 
 CREATE VIEW photo_queue AS
 SELECT notice.id, notice.flagged_at, notice.flag_reason, poster.display_name AS author_name, notice.title,
-  notice.body AS text, link.url AS photo_url
+  notice.body AS text, notice.business_name, notice.phones, notice.emails, link.url AS photo_url
 FROM notices notice
 JOIN profiles poster ON poster.id = notice.poster_id
 LEFT JOIN latest_review_links link ON link.media_key = notice.photo_key

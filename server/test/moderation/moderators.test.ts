@@ -128,6 +128,48 @@ describe('report_queue', () => {
     ]);
   });
 
+  it('shows what a reported user has posted', async () => {
+    const author = await createUser(server);
+    const notice = await createNotice(server, author, {
+      title: 'Easy money',
+      body: 'Pay a deposit',
+    });
+    await requestComment(server, author, notice.id);
+    await requestReport(server, await createUser(server), 'user', author.id);
+
+    expect(
+      await queryAsModerator(
+        'SELECT recent_notices, recent_comments FROM report_queue',
+      ),
+    ).toEqual([
+      {
+        recent_notices: ['Easy money: Pay a deposit'],
+        recent_comments: ['Ask for Anna'],
+      },
+    ]);
+  });
+
+  it('names the notice of a reported comment', async () => {
+    const notice = await createNotice(server, undefined, {
+      title: 'Baker wanted',
+    });
+    const {body: comment} = await requestComment(
+      server,
+      await createUser(server),
+      notice.id,
+    );
+    await requestReport(
+      server,
+      await createUser(server),
+      'comment',
+      comment.id,
+    );
+
+    expect(
+      await queryAsModerator('SELECT commented_notice_title FROM report_queue'),
+    ).toEqual([{commented_notice_title: 'Baker wanted'}]);
+  });
+
   it("records a decision under the moderator's name", async () => {
     const {id} = await createNotice(server);
     const {body: report} = await requestReport(
