@@ -21,6 +21,9 @@ function listInvalidFields(
 test.each([
   ['06 30 123 4567', BUDAPEST, 'DE'],
   ['501 234 567', WARSAW, 'US'],
+  ['0-600-100-200', WARSAW, 'US'],
+  ['(0-22) 123 45 67', BUDAPEST, 'PL'],
+  ['0048 600 100 200', WARSAW, 'PL'],
   ['020 7946 0123', BUDAPEST, 'GB'],
   ['Tel: 06-30/123-4567', BUDAPEST, 'HU'],
   ['\u202A+48 501 234 567\u202C', BUDAPEST, '419'],
@@ -28,7 +31,7 @@ test.each([
   expect(listInvalidFields({phones: [phone], position}, region)).toEqual([]);
 });
 
-test.each(['06 70 123 456', '+36 30', 'ask inside'])(
+test.each(['06 70 123 456', '+36 30', 'ask inside', '06 30 123 4567 x12'])(
   'refuses the phone %j',
   phone => {
     expect(listInvalidFields({phones: ['', phone]})).toEqual(['phones.1']);

@@ -10,7 +10,7 @@ import {
 } from '@/api/generated/validators';
 import type {NoticeValues, ValidNoticeValues} from '@/offline/types';
 
-import {isValidEmail, isValidPhone} from './contactRules';
+import {parseEmail, parsePhone} from './contactRules';
 
 const {title, body, businessName} = createNoticeBody.shape;
 
@@ -38,7 +38,7 @@ export function createNoticeSchema(
           .trim()
           .max(createNoticeBodyEmailsItemMax)
           .refine(
-            text => text === '' || isValidEmail(text),
+            text => text === '' || parseEmail(text) !== undefined,
             t('errors.field.invalidEmail'),
           ),
       ),
@@ -52,7 +52,7 @@ export function createNoticeSchema(
     .superRefine(({phones, position}, context) => {
       // Without a pin the country is unknown, and the pin has its own error.
       phones.forEach((text, index) => {
-        if (text !== '' && position && !isValidPhone(text, position, region)) {
+        if (text !== '' && position && !parsePhone(text, position, region)) {
           context.addIssue({
             code: 'custom',
             path: ['phones', index],
