@@ -37,7 +37,9 @@ let notice: Notice;
 test.beforeEach(async ({server}) => {
   poster = await createUser(server, 'Anna');
   user = await createUser(server, 'Bence');
-  notice = await publishNotice(poster);
+  notice = await publishNotice(poster, {
+    body: 'Tel:06-30/123-4567, ask for Éva',
+  });
 });
 
 async function chooseMenuItem(page: Page, name: string): Promise<void> {
@@ -146,7 +148,15 @@ test('an employer corrects a misread number, and a job seeker sees the new one',
   await page.getByRole('textbox', {name: 'Phone'}).fill('06 30 765 4321');
   await pressButton(page, 'Save');
 
-  await expect(seekerPage.getByText('+36 30 765 4321')).toBeVisible();
+  await expect(
+    seekerPage.getByText('+36 30 765 4321', {exact: true}),
+  ).toBeVisible();
+  await expect(
+    seekerPage
+      .getByText('Tel:+36 30 765 4321, ask for Éva')
+      .filter({visible: true}),
+  ).toBeVisible();
+  await expect(seekerPage.getByText(/123.4567/)).toHaveCount(0);
 });
 
 test('a claim with a confirmed work address is Pending', async ({

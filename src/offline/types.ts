@@ -60,6 +60,8 @@ export interface NoticeValues {
   position: Coordinates | null;
 }
 
+export type Contacts = Pick<NoticeValues, 'phones' | 'emails'>;
+
 export interface ValidNoticeValues extends NoticeValues {
   category: Category;
   position: Coordinates;
@@ -99,6 +101,8 @@ export interface Draft {
   suggestion: NoticeValues;
   /** The suggestion that Review last copied. A value that differs from it is the user's. */
   appliedSuggestion: NoticeValues;
+  /** The contacts that came with the text in `values.body`, if any did. */
+  bodyContacts?: Contacts;
   recognition: Recognition;
   /** The GPS fix was stale or inaccurate. */
   isPositionUncertain: boolean;

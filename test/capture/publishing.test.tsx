@@ -51,6 +51,36 @@ describe('Review', () => {
     ]);
   });
 
+  test('a corrected phone number is also corrected in the text', async () => {
+    const app = await createCaptureApp();
+    await reviewSign(app);
+
+    await fillField('Phone', '06 30 765 4321');
+    await pressButton('Publish');
+
+    await screen.findByText('Your sign is live');
+    expect(readFormField(listUploads(app)[0], 'body')).toBe(
+      'Barista wanted\n+36 30 765 4321',
+    );
+  });
+
+  test('a phone number removed from a reopened notice leaves the text', async () => {
+    const app = await createCaptureApp();
+    app.server.onPost('/notices').reply(400, {
+      code: 'validationFailed',
+      fieldErrors: {'phones.0': 'invalidPhone'},
+    });
+    await reviewSign(app);
+    await pressButton('Publish');
+    await pressButton('Fix the details');
+
+    await pressButton('Remove +36 30 123 4567');
+    await pressButton('Publish');
+
+    await waitFor(() => expect(listUploads(app)).toHaveLength(2));
+    expect(readFormField(listUploads(app)[1], 'body')).toBe('Barista wanted');
+  });
+
   test('an invalid phone number gets an inline error', async () => {
     await reviewSign(await createCaptureApp());
 

@@ -110,6 +110,10 @@ export const reopenDraftAtom = atom(
       ...buildDraft(action.id, action.userId, action.values),
       appliedSuggestion: EMPTY_VALUES,
       suggestion: EMPTY_VALUES,
+      bodyContacts: {
+        phones: action.values.phones,
+        emails: action.values.emails,
+      },
       recognition: {status: 'skipped'},
       failure: action.state.status === 'failed' ? action.state.failure : null,
     };

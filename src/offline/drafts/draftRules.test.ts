@@ -68,6 +68,18 @@ describe('applySuggestion', () => {
     expect(applySuggestion(draft).values.phones).toEqual(RECOGNIZED.phones);
   });
 
+  test('keeps the contacts of an edited body when the photo is read again', () => {
+    const bodyContacts = {phones: ['+36 30 123 4561'], emails: []};
+    const draft = buildDraft({
+      values: {body: 'Edited'},
+      suggestion: RECOGNIZED,
+    });
+
+    expect(applySuggestion({...draft, bodyContacts}).bodyContacts).toEqual(
+      bodyContacts,
+    );
+  });
+
   test('keeps a pin that the user placed when a fix arrives', () => {
     const draft = buildDraft({
       values: {position: VIENNA},

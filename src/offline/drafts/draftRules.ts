@@ -76,6 +76,9 @@ export function applySuggestion(draft: Draft): Draft {
       ...Object.fromEntries(filledFields.map(name => [name, suggestion[name]])),
     },
     appliedSuggestion: suggestion,
+    bodyContacts: userFields.includes('body')
+      ? draft.bodyContacts
+      : {phones: suggestion.phones, emails: suggestion.emails},
     hasUnseenContacts:
       draft.hasUnseenContacts || (hasNewContacts && userFields.length > 0),
   };

@@ -4,12 +4,14 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {useAdapters} from '@/adapters/AdaptersContext';
 import type {Notice} from '@/api/generated/api';
 import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import {showSubmitError} from '@/components/form/showSubmitError';
 import ZoomablePhoto from '@/components/notice/ZoomablePhoto';
 import NoticeForm from '@/components/noticeForm/NoticeForm';
+import {replaceOutdatedContacts} from '@/components/noticeForm/replaceOutdatedContacts';
 import {useNoticeForm} from '@/components/noticeForm/useNoticeForm';
 import DiscardChangesSheet from '@/modals/DiscardChangesSheet';
 import {listChangedFields} from '@/offline/drafts/draftRules';
@@ -20,6 +22,7 @@ import {createNoticeUpdate, getNoticeValues} from '../noticeUpdate';
 export default function EditForm({notice}: {notice: Notice}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {locale} = useAdapters();
   const {
     mutate: updateNotice,
     isPending,
@@ -32,11 +35,16 @@ export default function EditForm({notice}: {notice: Notice}): ReactElement {
     compute: values => listChangedFields(initialValues, values),
   });
 
-  const submitForm = form.handleSubmit(values =>
+  const submitForm = form.handleSubmit(typedValues => {
+    const values = replaceOutdatedContacts(
+      typedValues,
+      initialValues,
+      locale.getRegion(),
+    );
     updateNotice(createNoticeUpdate(initialValues, values), {
       onError: error => showSubmitError(t, form, error),
-    }),
-  );
+    });
+  });
 
   // Leaving waits for the render that lifts the discard guard.
   useEffect(() => {

@@ -43,13 +43,15 @@ export function useDraftForm(draft: Draft): NoticeFormState {
 
   const fillFields = useEffectEvent(() => {
     const typedValues = {...form.getValues()};
-    const {values, appliedSuggestion, hasUnseenContacts} = applySuggestion({
-      ...draft,
-      values: typedValues,
-    });
+    const {values, appliedSuggestion, bodyContacts, hasUnseenContacts} =
+      applySuggestion({
+        ...draft,
+        values: typedValues,
+      });
     updateDraft(draft.id, () => ({
       values,
       appliedSuggestion,
+      bodyContacts,
       hasUnseenContacts,
     }));
     for (const name of listChangedFields(typedValues, values)) {

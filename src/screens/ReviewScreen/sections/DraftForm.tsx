@@ -9,10 +9,12 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 
+import {useAdapters} from '@/adapters/AdaptersContext';
 import Badge from '@/components/Badge';
 import Button from '@/components/Button';
 import FieldError from '@/components/form/FieldError';
 import NoticeForm from '@/components/noticeForm/NoticeForm';
+import {replaceOutdatedContacts} from '@/components/noticeForm/replaceOutdatedContacts';
 import {SHARE_XP} from '@/constant/xp';
 import {
   publishDraftAtom,
@@ -33,6 +35,7 @@ export default function DraftForm({draft}: {draft: Draft}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const store = useStore();
+  const {locale} = useAdapters();
   const form = useDraftForm(draft);
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
   const [isCheckingContacts, setIsCheckingContacts] = useState(false);
@@ -54,7 +57,15 @@ export default function DraftForm({draft}: {draft: Draft}): ReactElement {
   };
 
   const publishDraft = (values: ValidNoticeValues): void => {
-    store.set(publishDraftAtom, draft.id, values);
+    store.set(
+      publishDraftAtom,
+      draft.id,
+      replaceOutdatedContacts(
+        values,
+        draft.bodyContacts ?? values,
+        locale.getRegion(),
+      ),
+    );
     navigation.dispatch(
       StackActions.replace('PublishResult', {actionId: draft.id}),
     );
