@@ -41,6 +41,32 @@ test('check 2: Review shows the phone number and the e-mail address in editable 
   await expect(emailField).toBeEditable();
 });
 
+test('Retake reads the new photo and keeps typed text', async ({
+  server,
+  openPhone,
+  t,
+}) => {
+  const page = await openPhone({user: await createUser(server)});
+  await photographSign(page, t);
+  await waitForRecognition(page, t);
+  const titleField = page.getByRole('textbox', {name: 'Title'});
+  await titleField.fill('Head barista');
+
+  await updateDevice(page, {cameraScene: 'english'});
+  await pressButton(page, 'Retake');
+  await pressButton(page, 'Take photo');
+
+  await expect(
+    page.getByRole('textbox', {name: 'Text on the sign'}),
+  ).toHaveValue(/wanted|hiring/i, {timeout: 60_000});
+  await expect(titleField).toHaveValue('Head barista');
+  await keepDraftAndCloseCamera(page, t);
+  await openOutbox(page, t);
+  await expect(
+    page.getByRole('button', {name: t('outbox.continue')}),
+  ).toHaveCount(1);
+});
+
 test('check 3: a published notice reaches a phone 2 km away without a refresh', async ({
   server,
   openPhone,

@@ -6,6 +6,7 @@ import {originAtom} from '@/atoms/origin';
 import {userIdAtom} from '@/atoms/session';
 import AboutScreen from '@/screens/AboutScreen';
 import BlockedUsersScreen from '@/screens/BlockedUsersScreen';
+import {RetakeScreen} from '@/screens/CaptureScreen';
 import ClaimFormScreen from '@/screens/ClaimFormScreen';
 import CommentFormScreen from '@/screens/CommentFormScreen';
 import DeleteAccountScreen from '@/screens/DeleteAccountScreen';
@@ -89,6 +90,11 @@ export default function RootNavigator(): ReactElement {
             name="Review"
             getComponent={() => ReviewScreen}
             options={edgeSwipeOnly}
+          />
+          <Stack.Screen
+            name="Retake"
+            getComponent={() => RetakeScreen}
+            options={{...edgeSwipeOnly, ...slideFromBottom}}
           />
           <Stack.Screen
             name="PublishResult"

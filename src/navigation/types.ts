@@ -21,6 +21,7 @@ export type RootStackParamList = {
   PhotoViewer: {uri: string};
   CommentForm: {noticeId: string; actionId?: string};
   Review: {draftId: string};
+  Retake: {draftId: string};
   PublishResult: {actionId: string};
   EditNotice: {noticeId: string};
   Outbox: undefined;

@@ -14,7 +14,7 @@ import type {
   PublishAction,
   ValidNoticeValues,
 } from '../types';
-import {EMPTY_VALUES} from './draftRules';
+import {copyUserInput, EMPTY_VALUES} from './draftRules';
 
 export type DraftPosition = Pick<NoticeValues, 'position'> &
   Pick<Draft, 'isPositionUncertain'>;
@@ -35,7 +35,11 @@ function buildDraft(id: string, userId: string, values: NoticeValues): Draft {
   };
 }
 
-/** Moves `photo` out of the cache directory and resolves to the new draft's id. */
+/**
+ * Moves `photo` out of the cache directory and resolves to the new draft's id.
+ * The draft takes over the user's input from `replacedDraftId`, which the same
+ * write removes.
+ */
 export const createDraftAtom = atom(
   null,
   async (
@@ -43,6 +47,7 @@ export const createDraftAtom = atom(
     set,
     photo: LocalPhoto,
     {position, isPositionUncertain}: DraftPosition,
+    replacedDraftId?: string,
   ): Promise<string> => {
     const draft: Draft = {
       ...buildDraft(createUuid(), requireUserId(get), {
@@ -52,7 +57,16 @@ export const createDraftAtom = atom(
       isPositionUncertain,
     };
     await get(adaptersAtom).files.storePhoto(photo, getPhotoFileName(draft.id));
-    set(outboxAtom, outbox => ({...outbox, drafts: [...outbox.drafts, draft]}));
+    set(outboxAtom, ({actions, drafts}) => {
+      const replaced = drafts.find(({id}) => id === replacedDraftId);
+      return {
+        actions,
+        drafts: [
+          ...drafts.filter(other => other !== replaced),
+          replaced ? copyUserInput(replaced, draft) : draft,
+        ],
+      };
+    });
     return draft.id;
   },
 );

@@ -1,6 +1,11 @@
 import {BUDAPEST} from '../../../test/support/fixtures';
 import type {Draft, NoticeValues} from '../types';
-import {applySuggestion, EMPTY_VALUES, needsRecognition} from './draftRules';
+import {
+  applySuggestion,
+  copyUserInput,
+  EMPTY_VALUES,
+  needsRecognition,
+} from './draftRules';
 
 const VIENNA = {lat: 48.2082, lng: 16.3738};
 const RECOGNIZED = {title: 'Cook wanted', phones: ['+36 30 123 4567']};
@@ -87,6 +92,31 @@ describe('applySuggestion', () => {
     });
 
     expect(applySuggestion(draft).values.position).toEqual(VIENNA);
+  });
+});
+
+describe('copyUserInput', () => {
+  const recognized = {...RECOGNIZED, position: BUDAPEST};
+  const previous = buildDraft({
+    values: {...recognized, title: 'Chef'},
+    suggestion: recognized,
+    appliedSuggestion: recognized,
+  });
+
+  test('keeps typed text and drops what was read from the previous photo', () => {
+    const retaken = buildDraft({suggestion: {position: VIENNA}});
+
+    expect(copyUserInput(previous, retaken).values).toMatchObject({
+      title: 'Chef',
+      phones: [],
+      position: VIENNA,
+    });
+  });
+
+  test('keeps the pin when the new photo has no position', () => {
+    expect(copyUserInput(previous, buildDraft({})).values.position).toEqual(
+      BUDAPEST,
+    );
   });
 });
 

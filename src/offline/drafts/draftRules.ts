@@ -32,10 +32,6 @@ export function listChangedFields(
   );
 }
 
-export function hasUserInput({values, appliedSuggestion}: Draft): boolean {
-  return listChangedFields(appliedSuggestion, values).length > 0;
-}
-
 /** A national phone number depends on the pin's country, so a distant pin means reading again. */
 export function needsRecognition({recognition, values}: Draft): boolean {
   if (recognition.status !== 'done') {
@@ -82,4 +78,21 @@ export function applySuggestion(draft: Draft): Draft {
     hasUnseenContacts:
       draft.hasUnseenContacts || (hasNewContacts && userFields.length > 0),
   };
+}
+
+/**
+ * Returns `retaken` with the fields that the user changed in `previous`. What
+ * was read from the previous photo is dropped; its pin stays if `retaken` has none.
+ */
+export function copyUserInput(previous: Draft, retaken: Draft): Draft {
+  const {suggestion, isPositionUncertain} =
+    retaken.suggestion.position === null ? previous : retaken;
+  return applySuggestion({
+    ...retaken,
+    values: previous.values,
+    appliedSuggestion: previous.appliedSuggestion,
+    bodyContacts: previous.bodyContacts,
+    suggestion: {...retaken.suggestion, position: suggestion.position},
+    isPositionUncertain,
+  });
 }

@@ -1,1 +1,2 @@
 export {default} from './CaptureScreen';
+export {default as RetakeScreen} from './RetakeScreen';

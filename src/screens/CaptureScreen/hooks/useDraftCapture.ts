@@ -28,6 +28,7 @@ interface DraftCapture {
 /** Turns a photo into a stored draft and opens Review. */
 export function useDraftCapture(
   latestFix: PositionFix | undefined,
+  replacedDraftId: string | undefined,
 ): DraftCapture {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -40,8 +41,8 @@ export function useDraftCapture(
     position: DraftPosition,
   ): Promise<string> {
     const compressed = await photos.compress(photo, MAX_SIDE_PIXELS);
-    const draftId = await createDraft(compressed, position);
-    navigation.navigate('Review', {draftId});
+    const draftId = await createDraft(compressed, position, replacedDraftId);
+    navigation.navigate('Review', {draftId}, {pop: true});
     return draftId;
   }
 

@@ -20,11 +20,16 @@ import {useCapturePermissions} from '../hooks/useCapturePermissions';
 import {useDraftCapture} from '../hooks/useDraftCapture';
 import {usePositionFix} from '../hooks/usePositionFix';
 
+interface CameraSectionProps {
+  isFocused: boolean;
+  /** The draft whose photo is being retaken. */
+  replacedDraftId?: string;
+}
+
 export default function CameraSection({
   isFocused,
-}: {
-  isFocused: boolean;
-}): ReactElement {
+  replacedDraftId,
+}: CameraSectionProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {CameraView, photos, permissions} = useAdapters();
@@ -32,8 +37,10 @@ export default function CameraSection({
   const {camera, location} = useCapturePermissions(isFocused);
   const fixQuery = usePositionFix(isActive && location.status === 'granted');
   const latestFix = location.status === 'granted' ? fixQuery.data : undefined;
-  const {captureWithCamera, captureFromGallery, isBusy} =
-    useDraftCapture(latestFix);
+  const {captureWithCamera, captureFromGallery, isBusy} = useDraftCapture(
+    latestFix,
+    replacedDraftId,
+  );
 
   const cameraRef = useRef<CameraHandle>(null);
   const [capabilities, setCapabilities] = useState<{hasFlash: boolean}>();
@@ -44,6 +51,7 @@ export default function CameraSection({
   useEffect(() => {
     if (!isFocused) {
       setHasFailed(false);
+      setCapabilities(undefined);
     }
   }, [isFocused]);
 
@@ -87,7 +95,8 @@ export default function CameraSection({
       </View>
 
       <View className="flex-1 overflow-hidden">
-        {isGranted && !hasFailed && (
+        {/* Only the focused screen holds a camera session: Retake opens above the tab. */}
+        {isFocused && isGranted && !hasFailed && (
           <>
             <CameraView
               ref={cameraRef}

@@ -21,7 +21,7 @@ import {
   removeDraftAtom,
   updateDraftAtom,
 } from '@/offline/drafts/draftAtoms';
-import {hasUserInput, listChangedFields} from '@/offline/drafts/draftRules';
+import {listChangedFields} from '@/offline/drafts/draftRules';
 import {draftsAtom} from '@/offline/outboxAtoms';
 import type {Draft, ValidNoticeValues} from '@/offline/types';
 import {showToast} from '@/utils/showToast';
@@ -92,10 +92,8 @@ export default function DraftForm({draft}: {draft: Draft}): ReactElement {
   });
 
   const retakePhoto = (): void => {
-    if (!hasUserInput(draft)) {
-      store.set(removeDraftAtom, draft.id);
-    }
-    navigation.dispatch(StackActions.popTo('Main', {screen: 'Capture'}));
+    Keyboard.dismiss();
+    navigation.navigate('Retake', {draftId: draft.id});
   };
 
   return (
