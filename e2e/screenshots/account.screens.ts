@@ -242,6 +242,12 @@ test('reports, claims and a new rank', async ({
   await page
     .getByRole('radio', {name: t('claims.form.proofType.email')})
     .click();
+  await fillField(page, t('claims.form.email'), 'owner@gmail.com');
+  await pressButton(page, t('auth.email.submit'));
+  await expect(page.getByText(t('errors.field.freeMailDomain'))).toBeInViewport(
+    {ratio: 1},
+  );
+  await captureScreen(page, 'claim-form-free-mail');
   const email = `owner-${randomUUID().slice(0, 4)}@szilva.example`;
   await fillField(page, t('claims.form.email'), email);
   await pressButton(page, t('auth.email.submit'));

@@ -1,3 +1,5 @@
+import {expect} from '@playwright/test';
+
 import {claimByPhoto, decideClaim, openTab} from '../support/accountSteps';
 import {createUser, publishNotice, voteOnNotice} from '../support/apiActions';
 import {getNoticeLink, pressButton} from '../support/browseActions';
@@ -48,4 +50,36 @@ test('edit without a notice', async ({server, openPhone, captureScreen, t}) => {
   await pressButton(page, t('common.retry'));
   await page.getByText(t('review.edit.unavailable')).waitFor();
   await captureScreen(page, 'edit-notice-unavailable');
+});
+
+test('edit with offensive words', async ({
+  server,
+  openPhone,
+  captureScreen,
+  t,
+}) => {
+  const user = await createUser(server);
+  const notice = await publishNotice(user, PECS);
+  const page = await openPhone({user, link: getNoticeLink(notice)});
+  await pressButton(page, t('common.more'));
+  await pressButton(page, t('common.edit'));
+  const bodyField = page.getByRole('textbox', {name: t('review.form.body')});
+  const titleField = page.getByRole('textbox', {name: t('review.form.title')});
+  const error = page.getByText(t('errors.field.offensiveText'));
+
+  await bodyField.fill('No fucking idiots');
+  await titleField.click();
+  await pressButton(page, t('common.save'));
+  await expect(error).toBeInViewport({ratio: 1});
+  await captureScreen(page, 'edit-notice-offensive-text');
+
+  const emailField = page.getByRole('textbox', {
+    name: t('review.form.emails.label'),
+  });
+  await emailField.fill('fucking@example.com');
+  await bodyField.fill('Weekend shifts');
+  await pressButton(page, t('common.save'));
+  await expect(emailField).toBeFocused();
+  await expect(error).toBeInViewport({ratio: 1});
+  await captureScreen(page, 'edit-notice-offensive-address');
 });

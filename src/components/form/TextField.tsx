@@ -1,6 +1,16 @@
 import type {LucideIcon} from 'lucide-react-native';
-import {type ReactElement, type ReactNode, type Ref, useState} from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import {TextInput, type TextInputProps, View} from 'react-native';
+import {KeyboardEvents} from 'react-native-keyboard-controller';
 
 import AppText, {MAX_FONT_SCALE} from '@/components/AppText';
 import {color} from '@/constant/theme';
@@ -8,9 +18,12 @@ import {mergeClassNames} from '@/utils/mergeClassNames';
 
 import FieldError from './FieldError';
 import FieldLabel from './FieldLabel';
+import {FieldScrollContext} from './FieldScrollContext';
+import {type FocusHandle, useDeferredFocus} from './useDeferredFocus';
 
 export interface TextFieldProps extends TextInputProps {
-  ref?: Ref<TextInput>;
+  /** Its `focus` also scrolls the field and its error into view. */
+  ref?: Ref<FocusHandle>;
   label: string;
   /** Keeps `label` for screen readers only. */
   isLabelHidden?: boolean;
@@ -22,6 +35,7 @@ export interface TextFieldProps extends TextInputProps {
 }
 
 export default function TextField({
+  ref,
   label,
   isLabelHidden = false,
   hint,
@@ -29,13 +43,43 @@ export default function TextField({
   icon: Icon,
   trailing,
   className,
+  onChange,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const [isFocusedByForm, setIsFocusedByForm] = useState(false);
+  const fieldRef = useRef<View>(null);
+  const inputRef = useRef<TextInput>(null);
+  const scrollToField = useContext(FieldScrollContext);
+
+  const scrollIntoView = useCallback(() => {
+    if (fieldRef.current !== null) {
+      scrollToField?.(fieldRef.current);
+    }
+  }, [scrollToField]);
+
+  useDeferredFocus(ref, () => {
+    inputRef.current?.focus();
+    setIsFocusedByForm(true);
+    scrollIntoView();
+  });
+
+  // An opening keyboard scrolls to the caret, which can leave the error covered.
+  useEffect(() => {
+    if (!isFocusedByForm) {
+      return;
+    }
+    const subscription = KeyboardEvents.addListener(
+      'keyboardDidShow',
+      scrollIntoView,
+    );
+    return () => subscription.remove();
+  }, [isFocusedByForm, scrollIntoView]);
+
   return (
-    <View className="gap-1.5">
+    <View ref={fieldRef} collapsable={false} className="gap-1.5">
       {!isLabelHidden && <FieldLabel label={label} />}
       <View
         className={mergeClassNames(
@@ -45,16 +89,22 @@ export default function TextField({
         )}>
         {Icon && <Icon size={18} color={color.secondary} />}
         <TextInput
+          ref={inputRef}
           aria-label={label}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={color.tertiary}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+          onChange={event => {
+            setIsFocusedByForm(false);
+            onChange?.(event);
+          }}
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);
           }}
           onBlur={event => {
             setIsFocused(false);
+            setIsFocusedByForm(false);
             onBlur?.(event);
           }}
           className={mergeClassNames(

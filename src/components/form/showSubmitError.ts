@@ -9,7 +9,7 @@ import {ApiError, getErrorMessage} from '@/api/errors';
  */
 export function showSubmitError<Values extends FieldValues>(
   t: TFunction,
-  form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
+  form: Pick<UseFormReturn<Values>, 'getValues' | 'setError' | 'setFocus'>,
   error: unknown,
 ): void {
   const fieldErrors = Object.entries(
@@ -17,14 +17,14 @@ export function showSubmitError<Values extends FieldValues>(
   )
     .map(([path, code]) => ({path: path as FieldPath<Values>, code}))
     .filter(({path}) => form.getValues(path) !== undefined);
-  if (fieldErrors.length === 0) {
+  const [firstError] = fieldErrors;
+  if (firstError === undefined) {
     form.setError('root', {message: getErrorMessage(t, error)});
+    return;
   }
-  fieldErrors.forEach(({path, code}, index) =>
-    form.setError(
-      path,
-      {message: t(`errors.field.${code}`)},
-      {shouldFocus: index === 0},
-    ),
+  fieldErrors.forEach(({path, code}) =>
+    form.setError(path, {message: t(`errors.field.${code}`)}),
   );
+  // A list is registered as one field: `emails` for the path `emails.0`.
+  form.setFocus(firstError.path.replace(/\.\d+$/, '') as FieldPath<Values>);
 }

@@ -2,7 +2,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useRef, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -14,6 +14,10 @@ import {
 import AppText from '@/components/AppText';
 import FieldLabel from '@/components/form/FieldLabel';
 import TextField from '@/components/form/TextField';
+import {
+  type FocusHandle,
+  useDeferredFocus,
+} from '@/components/form/useDeferredFocus';
 import IconButton from '@/components/IconButton';
 import Touchable from '@/components/Touchable';
 import {color} from '@/constant/theme';
@@ -38,6 +42,8 @@ export default function ContactFields({
   const {t} = useTranslation();
   const {field, formState} = useController({control, name});
   const [addedIndex, setAddedIndex] = useState<number>();
+  const invalidRowRef = useRef<FocusHandle>(null);
+  useDeferredFocus(field.ref, () => invalidRowRef.current?.focus());
   const {icon, inputMode, maxCount} = contactKinds[name];
   const rows = field.value.length === 0 ? [''] : field.value;
   const label = t(`review.form.${name}.label`);
@@ -56,7 +62,7 @@ export default function ContactFields({
       {rows.map((text, index) => (
         <TextField
           key={index}
-          ref={index === errors.findIndex(Boolean) ? field.ref : undefined}
+          ref={index === errors.findIndex(Boolean) ? invalidRowRef : undefined}
           label={index === 0 ? label : `${label} ${index + 1}`}
           isLabelHidden
           icon={icon}

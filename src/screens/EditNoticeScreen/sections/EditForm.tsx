@@ -41,6 +41,9 @@ export default function EditForm({notice}: {notice: Notice}): ReactElement {
       initialValues,
       locale.getRegion(),
     );
+    // The indexes in the server's field errors do not count blank rows.
+    form.setValue('phones', values.phones);
+    form.setValue('emails', values.emails);
     updateNotice(createNoticeUpdate(initialValues, values), {
       onError: error => showSubmitError(t, form, error),
     });
