@@ -21,15 +21,15 @@ function parseMessage(data: unknown): ServerMessage | null {
 }
 
 /**
- * Keeps one socket subscribed between `start` and `stop`. After a gap in the
- * connection its listeners receive a `resync` message, as from the server.
+ * Keeps one socket subscribed between `start` and `stop`. On each new connection
+ * its listeners receive a `resync` message, because events before it are lost.
  */
 export class RealtimeClient {
   private readonly listeners = new Set<MessageListener>();
   private subscription: SubscribeMessage | null = null;
   private socket: WebSocket | null = null;
   private isOpen = false;
-  private hasMissedEvents = false;
+  private hasMissedEvents = true;
   private failureCount = 0;
   /** The liveness timeout while there is a socket, otherwise the backoff. */
   private timer: ReturnType<typeof setTimeout> | undefined;

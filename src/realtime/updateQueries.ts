@@ -17,9 +17,13 @@ export function updateQueries<Data>(
       const data = query.state.data as Data | undefined;
       const nextData = data === undefined ? data : update(data, query.queryKey);
       if (nextData !== data) {
+        const {dataUpdatedAt, isInvalidated} = query.state;
         queryClient.setQueryData(query.queryKey, nextData, {
-          updatedAt: query.state.dataUpdatedAt,
+          updatedAt: dataUpdatedAt,
         });
+        if (isInvalidated) {
+          query.invalidate();
+        }
       }
     };
     applyUpdate();
