@@ -5,6 +5,7 @@ import {useProfile} from '@/hooks/useProfile';
 import SignedInEffects from './SignedInEffects';
 import {useAccountRefresh} from './useAccountRefresh';
 import {useBlockSync} from './useBlockSync';
+import {useDeletionRequestReset} from './useDeletionRequestReset';
 import {useNamePrompt} from './useNamePrompt';
 import {usePushNotifications} from './usePushNotifications';
 import {useSessionRevocation} from './useSessionRevocation';
@@ -14,6 +15,7 @@ export default function AccountEffects(): ReactElement | null {
   const {data: profile} = useProfile();
   useAccountRefresh();
   useBlockSync();
+  useDeletionRequestReset();
   useNamePrompt();
   usePushNotifications();
   useSessionRevocation();

@@ -225,6 +225,22 @@ describe('account deletion', () => {
     expect(listStoredActions(app)).toEqual([]);
   });
 
+  test('that never arrived leaves the queue alone at a later revocation', async () => {
+    const app = await renderWithQueuedVote();
+    app.server.onDelete('/me').networkError();
+    await deleteAccount();
+    await screen.findByRole('alert');
+    screen.unmount();
+    app.server.onGet('/me').reply(200, {...profile, displayName: 'Reloaded'});
+    renderApp(app);
+    await openTab('Profile');
+    await screen.findByText('Reloaded');
+
+    await revokeSession(app);
+
+    expect(listStoredActions(app)).toHaveLength(1);
+  });
+
   test('that fails keeps the session and says why', async () => {
     const {server, adapters} = await renderSignedInApp();
     server.onDelete('/me').networkError();

@@ -3,13 +3,14 @@ import {useStore} from 'jotai';
 import {useTranslation} from 'react-i18next';
 
 import {
-  deletionUserIdAtom,
+  deletionRequestAtom,
   endRevokedSessionAtom,
 } from '@/account/deletionAtoms';
 import {useApi} from '@/api/ApiContext';
 import {isTransientError} from '@/api/errors';
 import {deleteAccount} from '@/api/generated/api';
 import {userIdAtom} from '@/atoms/session';
+import {clearAccountOutboxAtom} from '@/offline/outboxAtoms';
 import {showToast} from '@/utils/showToast';
 
 /** Ending the session also clears the query cache and closes the signed-in screens. */
@@ -19,13 +20,17 @@ export function useDeleteAccount(): UseMutationResult<void, Error, void> {
   const store = useStore();
   return useMutation({
     mutationFn: async () => {
-      store.set(deletionUserIdAtom, store.get(userIdAtom));
+      const userId = store.get(userIdAtom);
+      store.set(deletionRequestAtom, {userId, sentAt: Date.now()});
       await deleteAccount(api);
+      if (userId !== null) {
+        store.set(clearAccountOutboxAtom, userId);
+      }
       await store.set(endRevokedSessionAtom);
     },
     onError: error => {
       if (!isTransientError(error)) {
-        store.set(deletionUserIdAtom, null);
+        store.set(deletionRequestAtom, null);
       }
     },
     onSuccess: () => showToast(t('settings.deleteAccount.done')),
