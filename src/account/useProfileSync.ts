@@ -1,7 +1,8 @@
 import {useAtomValue} from 'jotai';
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 
 import {useAdapters} from '@/adapters/AdaptersContext';
+import {ApiError} from '@/api/errors';
 import type {Profile} from '@/api/generated/api';
 import {originAtom} from '@/atoms/origin';
 import {languageAtom} from '@/atoms/preferences';
@@ -19,12 +20,22 @@ export function useProfileSync(profile: Profile): void {
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
   const {mutate: updateProfile} = useUpdateProfile();
+  // Android can report a zone that is no IANA name, such as GMT+01:00.
+  const [refusedTimeZone, setRefusedTimeZone] = useState<string | null>(null);
 
   useEffect(() => {
-    const timeZone = locale.getTimeZone();
+    const deviceTimeZone = locale.getTimeZone();
+    const timeZone =
+      deviceTimeZone === refusedTimeZone ? profile.timeZone : deviceTimeZone;
     const update = getDeviceUpdate(profile, {language, timeZone, origin});
     if (update !== null && isOnline && isForeground) {
-      updateProfile(update);
+      updateProfile(update, {
+        onError: error => {
+          if (error instanceof ApiError && 'timeZone' in error.fieldErrors) {
+            setRefusedTimeZone(timeZone);
+          }
+        },
+      });
     }
   }, [
     isForeground,
@@ -33,6 +44,7 @@ export function useProfileSync(profile: Profile): void {
     locale,
     origin,
     profile,
+    refusedTimeZone,
     updateProfile,
   ]);
 }

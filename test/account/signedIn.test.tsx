@@ -20,6 +20,26 @@ describe('profile sync', () => {
       ]),
     );
   });
+
+  test('a time zone that the server refuses does not hold back the language', async () => {
+    const app = await createTestApp({
+      profile: {...profile, language: 'hu'},
+      device: {timeZone: 'GMT+01:00'},
+    });
+    app.server.onPatch('/me').reply(400, {
+      code: 'validationFailed',
+      message: '',
+      fieldErrors: {timeZone: 'invalid'},
+    });
+
+    renderApp(app);
+
+    await waitFor(() =>
+      expect(listRequestBodies(app, 'patch', '/me')).toContainEqual({
+        language: 'en',
+      }),
+    );
+  });
 });
 
 describe('XP', () => {
