@@ -1,6 +1,6 @@
 import {onlineManager, QueryClient} from '@tanstack/react-query';
 
-import {isTransientError} from './errors';
+import {isTransientError, TimeoutError} from './errors';
 
 const MAX_RETRY_COUNT = 2;
 const STALE_TIME_MS = 30_000;
@@ -16,6 +16,8 @@ export function createQueryClient(): QueryClient {
         retry: (failureCount, error) =>
           failureCount < MAX_RETRY_COUNT &&
           isTransientError(error) &&
+          // Repeated timeouts would keep a screen loading for a minute.
+          !(error instanceof TimeoutError) &&
           onlineManager.isOnline(),
       },
       mutations: {networkMode: 'always'},

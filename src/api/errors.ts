@@ -1,4 +1,4 @@
-import {isAxiosError} from 'axios';
+import {AxiosError, isAxiosError} from 'axios';
 import type {TFunction} from 'i18next';
 
 import {
@@ -35,6 +35,8 @@ export class ApiError extends Error {
   }
 }
 
+export class TimeoutError extends ApiError {}
+
 /** Converts an axios failure to an ApiError and returns other errors unchanged. */
 export function convertRequestError(error: unknown): unknown {
   if (!isAxiosError<Partial<ErrorBody> | null>(error)) {
@@ -42,7 +44,10 @@ export function convertRequestError(error: unknown): unknown {
   }
   const {response, message} = error;
   if (response === undefined) {
-    return new ApiError({code: 'network', message}, null);
+    const body = {code: 'network', message} as const;
+    return error.code === AxiosError.ECONNABORTED
+      ? new TimeoutError(body, null)
+      : new ApiError(body, null);
   }
   const {data, status} = response;
   if (data?.code !== undefined) {
