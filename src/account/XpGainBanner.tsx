@@ -40,7 +40,7 @@ export default function XpGainBanner({
       <PopIn>
         <View
           role="status"
-          className="min-h-11 flex-row flex-wrap items-center justify-center gap-x-1.5 rounded-sheet bg-accent px-4 py-2"
+          className="min-h-11 flex-row flex-wrap content-center items-center justify-center gap-x-1.5 rounded-sheet bg-accent px-4 py-2"
           style={floatingShadow}>
           <Sparkles size={18} color={color.primary} />
           <AppText variant="heading">{message}</AppText>

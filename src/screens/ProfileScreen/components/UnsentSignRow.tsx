@@ -31,9 +31,14 @@ export default function UnsentSignRow({
   const navigation = useNavigation();
   const photoUri = useStoredPhoto(sign.id);
   const state = getState(sign);
+  const suggestedTitle = 'suggestion' in sign ? sign.suggestion.title : '';
   return (
     <SignRow
-      title={sign.values.title.trim() || t('profile.signs.untitled')}
+      title={
+        sign.values.title.trim() ||
+        suggestedTitle ||
+        t('profile.signs.untitled')
+      }
       thumbUri={photoUri}
       category={sign.values.category ?? 'other'}
       badges={[
