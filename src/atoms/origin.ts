@@ -4,7 +4,7 @@ import {createPersistedAtom} from './createPersistedAtom';
 
 /** The point that distances are measured from. */
 export interface Origin extends Coordinates {
-  /** A `device` origin follows the GPS position; a `city` origin stays put. */
+  /** A `device` origin follows the GPS position; a `city` origin is fixed. */
   source: 'device' | 'city';
   cityName: string | null;
 }

@@ -27,7 +27,7 @@ function readPickerResponse(response: ImagePickerResponse): LocalPhoto | null {
   return {uri};
 }
 
-async function compress(
+async function compressPhoto(
   {uri}: LocalPhoto,
   maxSidePixels: number,
 ): Promise<LocalPhoto> {
@@ -70,6 +70,6 @@ export function createNativePhotos(
       }
       return readPickerResponse(await launchCamera({mediaType: 'photo'}));
     },
-    compress,
+    compress: compressPhoto,
   };
 }

@@ -41,14 +41,14 @@ export class QueueRunner {
   ) {}
 
   start(): void {
-    const flush = (): void => void this.flush();
+    const flushQueue = (): void => void this.flushQueue();
     this.subscriptions = [
-      this.store.sub(queuedActionsAtom, flush),
-      this.store.sub(sessionAtom, flush),
-      onlineManager.subscribe(flush),
-      focusManager.subscribe(flush),
+      this.store.sub(queuedActionsAtom, flushQueue),
+      this.store.sub(sessionAtom, flushQueue),
+      onlineManager.subscribe(flushQueue),
+      focusManager.subscribe(flushQueue),
     ];
-    flush();
+    flushQueue();
   }
 
   /** A request in flight stays unconfirmed, and the next runner replays it. */
@@ -80,7 +80,7 @@ export class QueueRunner {
     return userId === this.store.get(userIdAtom);
   }
 
-  private async flush(): Promise<void> {
+  private async flushQueue(): Promise<void> {
     if (this.isFlushing) {
       return;
     }
@@ -94,7 +94,7 @@ export class QueueRunner {
     }
     this.isFlushing = false;
     if (backoffMs !== null) {
-      this.backoffTimer = setTimeout(() => void this.flush(), backoffMs);
+      this.backoffTimer = setTimeout(() => void this.flushQueue(), backoffMs);
     }
     this.store.set(queueActivityAtom, {
       status: backoffMs === null ? 'idle' : 'backoff',

@@ -22,7 +22,7 @@ export interface Feed {
   /** When `notices` came from the server; undefined if they never did. */
   updatedAt: number | undefined;
   isRefreshing: boolean;
-  refresh: () => void;
+  refreshFeed: () => void;
 }
 
 function findLatestFeed(
@@ -65,7 +65,7 @@ export function useFeed(): Feed {
     [data, isFallback, params],
   );
 
-  const refresh = (): void => {
+  const refreshFeed = (): void => {
     // A refetch requests every loaded page in turn. Offline it fails, and the
     // later pages must stay readable.
     if (onlineManager.isOnline()) {
@@ -84,6 +84,6 @@ export function useFeed(): Feed {
     notices,
     updatedAt: source?.dataUpdatedAt,
     isRefreshing,
-    refresh,
+    refreshFeed,
   };
 }

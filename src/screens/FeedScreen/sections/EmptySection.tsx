@@ -25,7 +25,7 @@ export default function EmptySection({feed}: {feed: Feed}): ReactElement {
       return error === null || isFetching ? (
         <ListSkeleton leading="photo" />
       ) : (
-        <ErrorState error={error} onRetry={feed.refresh} />
+        <ErrorState error={error} onRetry={feed.refreshFeed} />
       );
     }
     return clearAction ? (
@@ -55,7 +55,7 @@ export default function EmptySection({feed}: {feed: Feed}): ReactElement {
       refreshControl={
         <RefreshControl
           refreshing={feed.isRefreshing}
-          onRefresh={feed.refresh}
+          onRefresh={feed.refreshFeed}
         />
       }>
       {renderState()}

@@ -32,7 +32,7 @@ export default function ListSection({feed}: {feed: Feed}): ReactElement {
         query={feed.query}
         data={visibleNotices}
         refreshing={feed.isRefreshing}
-        onRefresh={feed.refresh}
+        onRefresh={feed.refreshFeed}
         // At the top, anchoring would leave an arrival above the viewport.
         maintainVisibleContentPosition={{disabled: !isScrolled}}
         onScroll={({nativeEvent}) =>
