@@ -14,7 +14,7 @@ test.each<[string | null, Partial<Notice>, string[]]>([
   ['poster', {status: 'Pending'}, ['canEdit', 'canDelete']],
   ['poster', {status: 'Hidden'}, ['canDelete']],
   ['poster', {status: 'Rejected'}, ['canDelete']],
-  ['owner', verified, ['canShare', 'canReport', 'canEdit', 'canMarkFilled']],
+  ['owner', verified, ['canShare', 'canEdit', 'canMarkFilled']],
 ])('user %s on a notice with %j has %j', (userId, overrides, expected) => {
   const notice = buildNotice({posterId: 'poster', ...overrides});
 

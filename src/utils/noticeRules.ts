@@ -2,6 +2,7 @@ import type {Notice, VoteValue} from '@/api/generated/api';
 
 interface NoticePermissions {
   canShare: boolean;
+  /** Also covers blocking the poster, which would hide the notice. */
   canReport: boolean;
   canClaim: boolean;
   canEdit: boolean;
@@ -25,7 +26,7 @@ export function getNoticePermissions(
   const isEditor = notice.verified ? isClaimOwner : isPoster;
   return {
     canShare: isPublic(notice),
-    canReport: !isPoster,
+    canReport: !isPoster && !isClaimOwner,
     canClaim: isActive && !notice.verified,
     canEdit: isEditor && (isPublic(notice) || notice.status === 'Pending'),
     canMarkFilled: isClaimOwner && isActive,

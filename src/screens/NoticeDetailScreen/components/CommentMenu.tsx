@@ -13,11 +13,13 @@ import MenuSheet from '@/modals/MenuSheet';
 
 interface CommentMenuProps {
   comment: Comment;
+  canBlockAuthor: boolean;
   onBlockAuthor: () => void;
 }
 
 export default function CommentMenu({
   comment,
+  canBlockAuthor,
   onBlockAuthor,
 }: CommentMenuProps): ReactElement {
   const {t} = useTranslation();
@@ -53,13 +55,13 @@ export default function CommentMenu({
             label: t('comments.menu.reportAuthor'),
             onPress: () => openReport('user', comment.authorId),
           },
-          {
+          canBlockAuthor && {
             icon: Ban,
             label: t('comments.menu.blockAuthor'),
             isDestructive: true,
             onPress: () => requireSignIn(onBlockAuthor),
           },
-        ]}
+        ].filter(item => item !== false)}
       />
     </>
   );

@@ -16,6 +16,7 @@ import {color} from '@/constant/theme';
 import {useProfile} from '@/hooks/useProfile';
 import {useRequireSignIn} from '@/hooks/useRequireSignIn';
 import BlockUserSheet from '@/modals/BlockUserSheet';
+import {getNoticePermissions} from '@/utils/noticeRules';
 
 import CommentMenu from '../components/CommentMenu';
 import CommentRow from '../components/CommentRow';
@@ -37,6 +38,7 @@ export default function CommentsSection({
     null,
   );
 
+  const canBlockPoster = getNoticePermissions(notice, userId).canReport;
   const isFullyLoaded = query.data !== undefined && !query.hasNextPage;
   const commentCount = isFullyLoaded ? comments.length : notice.commentCount;
   const isMissingComments = query.data === undefined && commentCount > 0;
@@ -82,6 +84,9 @@ export default function CommentsSection({
             comment.authorId !== userId && (
               <CommentMenu
                 comment={comment}
+                canBlockAuthor={
+                  canBlockPoster || comment.authorId !== notice.posterId
+                }
                 onBlockAuthor={() => setAuthorToBlock(comment.author)}
               />
             )
