@@ -79,6 +79,26 @@ test('camera', async ({server, openPhone, captureScreen, t}) => {
   await captureScreen(page, 'capture-camera-unavailable');
 });
 
+test('camera of a suspended user', async ({
+  server,
+  openPhone,
+  captureScreen,
+  t,
+}) => {
+  const user = await createUser(server);
+  const page = await openPhone({user});
+  await server.query('UPDATE profiles SET suspended_at = now() WHERE id = $1', [
+    user.id,
+  ]);
+
+  await page.getByRole('tab', {name: t('common.tab.Capture')}).click();
+  await waitForText(page, t('capture.suspended'));
+  await captureScreen(page, 'capture-suspended');
+
+  await pressButton(page, t('common.back'));
+  await page.getByRole('tab', {name: t('common.tab.Feed')}).waitFor();
+});
+
 test('review and publish', async ({server, openPhone, captureScreen, t}) => {
   const page = await openPhone({
     user: await createUser(server),

@@ -4,6 +4,7 @@ export default {
     description:
       'Sign in, snap it, and people nearby will see the job within seconds.',
   },
+  suspended: 'You can’t share signs right now',
   shutter: 'Take photo',
   gallery: 'Choose from gallery',
   flashOn: 'Turn flash on',

@@ -7,6 +7,7 @@ export default {
     description:
       'Jelentkezz be, fotózd le, és a közeli álláskeresők másodperceken belül látják.',
   },
+  suspended: 'Most nem oszthatsz meg hirdetést',
   shutter: 'Fotó készítése',
   gallery: 'Választás a galériából',
   flashOn: 'Vaku bekapcsolása',

@@ -7,6 +7,7 @@ export default {
     description:
       'Zaloguj się i zrób zdjęcie, a osoby w okolicy zobaczą ofertę w kilka sekund.',
   },
+  suspended: 'Nie możesz teraz dodawać ogłoszeń',
   shutter: 'Zrób zdjęcie',
   gallery: 'Wybierz z galerii',
   flashOn: 'Włącz lampę błyskową',
