@@ -1,8 +1,10 @@
 import {focusManager} from '@tanstack/react-query';
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
+import {findCard, serveNotices} from '../browse/browseSteps';
 import {createGpsJpeg} from '../support/createGpsJpeg';
 import {readFormField} from '../support/FakeActionServer';
+import {buildNotice, buildProfile} from '../support/fixtures';
 import {createTestApp, renderApp} from '../support/renderApp';
 import {pressButton} from '../support/steps';
 import {
@@ -24,6 +26,37 @@ test('a guest is invited to sign in', async () => {
   await openCamera();
 
   expect(await screen.findByText('Spotted a hiring sign?')).toBeOnTheScreen();
+});
+
+test('a user who was suspended after the start is told instead of seeing the camera', async () => {
+  const app = await createCaptureApp();
+  const notice = buildNotice();
+  serveNotices(app, [notice]);
+  renderApp(app);
+  await findCard(notice.title);
+  app.server.onGet('/me').reply(200, buildProfile({isSuspended: true}));
+
+  await openCamera();
+
+  expect(await screen.findByText(/suspended your account/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Take photo')).toBeNull();
+});
+
+test('a double tap on the shutter takes one photo', async () => {
+  const app = await createCaptureApp();
+  renderApp(app);
+  await openCamera();
+  const shutter = await screen.findByRole('button', {
+    name: 'Take photo',
+    disabled: false,
+  });
+
+  fireEvent.press(shutter);
+  fireEvent.press(shutter);
+
+  await waitForValue('Title', 'Barista wanted');
+  expect(app.adapters.device.captures).toHaveLength(1);
+  expect(app.adapters.device.storedPhotos.size).toBe(1);
 });
 
 test('the photo is taken with the flash once it is turned on', async () => {

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import {useSetAtom} from 'jotai';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useAdapters} from '@/adapters/AdaptersContext';
@@ -35,6 +36,8 @@ export function useDraftCapture(
   const {photos, files, location} = useAdapters();
   const createDraft = useSetAtom(createDraftAtom);
   const updateDraft = useSetAtom(updateDraftAtom);
+  // `isBusy` disables the buttons only at the next render, after an instant second tap.
+  const isCapturingRef = useRef(false);
 
   async function openDraft(
     photo: LocalPhoto,
@@ -61,6 +64,17 @@ export function useDraftCapture(
     }
   }
 
+  function startCapture(capture: () => void): void {
+    if (!isCapturingRef.current) {
+      isCapturingRef.current = true;
+      capture();
+    }
+  }
+
+  function endCapture(): void {
+    isCapturingRef.current = false;
+  }
+
   const cameraCapture = useMutation({
     mutationFn: async (takePhoto: TakePhoto) => {
       const photo = await takePhoto();
@@ -75,6 +89,7 @@ export function useDraftCapture(
       }
     },
     onError: () => showToast(t('capture.error.camera')),
+    onSettled: endCapture,
   });
 
   const galleryCapture = useMutation({
@@ -88,11 +103,13 @@ export function useDraftCapture(
       }
     },
     onError: () => showToast(t('capture.error.gallery')),
+    onSettled: endCapture,
   });
 
   return {
-    captureWithCamera: cameraCapture.mutate,
-    captureFromGallery: () => galleryCapture.mutate(),
+    captureWithCamera: takePhoto =>
+      startCapture(() => cameraCapture.mutate(takePhoto)),
+    captureFromGallery: () => startCapture(galleryCapture.mutate),
     isBusy: cameraCapture.isPending || galleryCapture.isPending,
   };
 }

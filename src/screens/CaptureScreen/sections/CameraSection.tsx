@@ -152,7 +152,7 @@ export default function CameraSection({
             iconColor="white"
             label={t('capture.gallery')}
             className="size-[52px] rounded-button bg-white/15"
-            onPress={() => !isBusy && captureFromGallery()}
+            onPress={captureFromGallery}
           />
           <ShutterButton
             isDisabled={capabilities === undefined}
