@@ -31,6 +31,8 @@ export default {
     period: 'Paid',
     currency: 'Currency',
     text: 'Comment',
+    salaryTextRequired:
+      'Add a few words about the pay, such as before or after tax.',
     placeholder: {
       tip: 'Who to ask for, when to go, what to bring…',
       salary: 'Before or after tax? Any tips or extras?',

@@ -34,6 +34,8 @@ export default {
     period: 'A bér típusa',
     currency: 'Pénznem',
     text: 'Hozzászólás',
+    salaryTextRequired:
+      'Írj pár szót a bérről, például hogy bruttó vagy nettó.',
     placeholder: {
       tip: 'Kit keress, mikor menj, mit vigyél…',
       salary: 'Bruttó vagy nettó? Van borravaló, pótlék?',

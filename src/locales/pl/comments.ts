@@ -34,6 +34,8 @@ export default {
     period: 'Okres',
     currency: 'Waluta',
     text: 'Komentarz',
+    salaryTextRequired:
+      'Dopisz kilka słów o stawce, np. czy to brutto, czy netto.',
     placeholder: {
       tip: 'O kogo pytać, kiedy przyjść, co zabrać…',
       salary: 'Brutto czy netto? Są napiwki lub dodatki?',

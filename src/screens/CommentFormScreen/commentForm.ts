@@ -2,7 +2,10 @@ import type {TFunction} from 'i18next';
 import {z} from 'zod';
 
 import {CommentKind, type NewComment, SalaryPeriod} from '@/api/generated/api';
-import {createCommentBody} from '@/api/generated/validators';
+import {
+  createCommentBody,
+  createCommentBodyTextMax,
+} from '@/api/generated/validators';
 import type {Language} from '@/locales/languages';
 
 import {type AmountLocale, parseAmount} from './parseAmount';
@@ -37,12 +40,23 @@ export function createCommentSchema(
   return z
     .object({
       kind: z.enum(CommentKind),
-      text: z.string().trim().pipe(rules.text),
+      text: z.string().trim().max(createCommentBodyTextMax),
       amountText: z.string(),
       salaryPeriod: z.enum(SalaryPeriod),
       currency: z.string(),
     })
-    .superRefine(({kind, amountText}, context) => {
+    .superRefine(({kind, text, amountText}, context) => {
+      if (text === '') {
+        context.addIssue({
+          code: 'custom',
+          path: ['text'],
+          message: t(
+            kind === 'salary'
+              ? 'comments.form.salaryTextRequired'
+              : 'errors.field.required',
+          ),
+        });
+      }
       const message = kind === 'salary' && findAmountError(amountText);
       if (message) {
         context.addIssue({code: 'custom', path: ['amountText'], message});
