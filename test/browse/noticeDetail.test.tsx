@@ -238,6 +238,19 @@ describe('comments', () => {
     );
   });
 
+  test('an amount without text asks for a few words about the pay', async () => {
+    await openNotice({user: profile});
+    await pressButton('Add a tip, the pay or an update');
+    await pressControl('radio', 'Pay');
+    fireEvent.changeText(await screen.findByLabelText('Amount'), '2400');
+
+    await pressButton('Post');
+
+    expect(
+      await screen.findByText(/Add a few words about the pay/),
+    ).toBeVisible();
+  });
+
   test('an unreadable amount gets an inline error', async () => {
     await openNotice({user: profile});
 
@@ -276,5 +289,51 @@ describe('comments', () => {
     await waitFor(() =>
       expect(screen.queryByText('Rude')).not.toBeOnTheScreen(),
     );
+  });
+});
+
+describe('claims', () => {
+  const ownerOptions: OpenOptions = {
+    user: profile,
+    overrides: {
+      verified: true,
+      claimOwnerId: profile.id,
+      posterId: 'author',
+      commentCount: 1,
+    },
+    prepare: ({server}) =>
+      server
+        .onGet(COMMENTS_URL)
+        .reply(200, {items: [buildComment('Ask for Éva')], nextCursor: null}),
+  };
+
+  test('the form starts with the account’s address', async () => {
+    await openNotice({user: profile});
+    await pressButton('More options');
+
+    await pressButton('Claim this listing');
+
+    expect(
+      await screen.findByLabelText('Work e-mail address'),
+    ).toHaveDisplayValue(profile.email);
+  });
+
+  test('the owner can neither report the notice nor block its poster', async () => {
+    await openNotice(ownerOptions);
+
+    await pressButton('More options');
+
+    await screen.findByRole('button', {name: 'Edit'});
+    expect(screen.queryByText('Report')).toBeNull();
+    expect(screen.queryByText('Block poster')).toBeNull();
+  });
+
+  test('the owner cannot block the poster from a comment', async () => {
+    await openNotice(ownerOptions);
+
+    await pressButton('Options for the comment by Réka');
+
+    await screen.findByRole('button', {name: 'Report comment'});
+    expect(screen.queryByText('Block author')).toBeNull();
   });
 });

@@ -12,6 +12,7 @@ import ScreenHeader from '@/components/ScreenHeader';
 import {useBackButton} from '@/hooks/useBackButton';
 import {type SentCode, useEmailCode} from '@/hooks/useEmailCode';
 import {useNotice} from '@/hooks/useNotice';
+import {useProfile} from '@/hooks/useProfile';
 import DiscardChangesSheet from '@/modals/DiscardChangesSheet';
 import type {RootScreenProps} from '@/navigation/types';
 import {showToast} from '@/utils/showToast';
@@ -27,6 +28,7 @@ export default function ClaimFormScreen({
   const {t} = useTranslation();
   const {noticeId} = route.params;
   const {data: notice} = useNotice(noticeId);
+  const {data: profile} = useProfile();
   const claim = useCreateClaim(noticeId);
   const emailCode = useEmailCode('claim');
   const [sentCode, setSentCode] = useState<SentCode | null>(null);
@@ -36,7 +38,7 @@ export default function ClaimFormScreen({
       businessName: notice?.businessName ?? '',
       role: '',
       proofType: 'email',
-      email: '',
+      email: profile?.email ?? '',
       photoUri: '',
     },
   });
