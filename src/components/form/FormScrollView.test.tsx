@@ -19,7 +19,7 @@ const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo');
 
 function focusInvalidField(fieldHeight: number): void {
   jest
-    .spyOn(View.prototype as View, 'measureLayout')
+    .spyOn(View.prototype, 'measureLayout')
     .mockImplementation((_ancestor, onSuccess) =>
       onSuccess(0, FIELD_TOP, 350, fieldHeight),
     );
