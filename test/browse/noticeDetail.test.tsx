@@ -1,54 +1,21 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
-import type {Comment, Notice, Profile} from '@/api/generated/api';
+import type {Notice} from '@/api/generated/api';
 import {MAX_SAVED_NOTICE_COUNT} from '@/atoms/savedNotices';
 
-import {buildNotice, buildProfile} from '../support/fixtures';
-import {createTestApp, renderApp, type TestApp} from '../support/renderApp';
-import {listRequestBodies, pressButton, pressControl} from '../support/steps';
+import {createTestApp, renderApp} from '../support/renderApp';
+import {listRequestBodies, pressButton} from '../support/steps';
 import {acceptSocket, findCard, sendMessage, serveNotices} from './browseSteps';
+import {
+  buildComment,
+  COMMENTS_URL,
+  notice,
+  openNotice,
+  type OpenOptions,
+  profile,
+} from './noticeDetailApp';
 
-const profile = buildProfile();
-const notice = buildNotice();
 const VOTE_URL = `/notices/${notice.id}/vote`;
-const COMMENTS_URL = `/notices/${notice.id}/comments`;
-
-function buildComment(text: string): Comment {
-  return {
-    id: text,
-    noticeId: notice.id,
-    authorId: 'author',
-    author: {id: 'author', displayName: 'Réka', rank: 'Scout'},
-    kind: 'tip',
-    text,
-    salaryAmount: null,
-    salaryPeriod: null,
-    currency: null,
-    createdAt: notice.createdAt,
-  };
-}
-
-interface OpenOptions {
-  user?: Profile;
-  overrides?: Partial<Notice>;
-  prepare?: (app: TestApp) => void;
-}
-
-async function openNotice({
-  user,
-  overrides,
-  prepare,
-}: OpenOptions = {}): Promise<TestApp> {
-  const app = await createTestApp({
-    profile: user,
-    device: {initialUrl: `vitrina://n/${notice.id}`},
-  });
-  serveNotices(app, [{...notice, ...overrides}]);
-  prepare?.(app);
-  renderApp(app);
-  await screen.findByLabelText('More options');
-  return app;
-}
 
 describe('opening', () => {
   test('shows the list’s copy before the server answers', async () => {
@@ -189,106 +156,6 @@ describe('voting', () => {
     await openNotice({user: profile, overrides});
 
     expect(screen.queryByText('Still open · 0')).toBeNull();
-  });
-});
-
-describe('comments', () => {
-  async function postSalary(amountText: string): Promise<void> {
-    await pressButton('Add a tip, the pay or an update');
-    await pressControl('radio', 'Pay');
-    fireEvent.changeText(screen.getByLabelText('Amount'), amountText);
-    fireEvent.changeText(screen.getByLabelText('Comment'), ' Plus tips ');
-    await pressButton('Post');
-  }
-
-  test('load a page at a time', async () => {
-    await openNotice({
-      prepare: ({server}) =>
-        server
-          .onGet(COMMENTS_URL)
-          .reply(({params}) => [
-            200,
-            (params as {cursor?: string}).cursor === 'next'
-              ? {items: [buildComment('Second page')], nextCursor: null}
-              : {items: [buildComment('First page')], nextCursor: 'next'},
-          ]),
-    });
-
-    await pressButton('Show earlier comments');
-
-    expect(await screen.findByText('Second page')).toBeVisible();
-  });
-
-  test('a salary is sent with its period and the notice’s currency', async () => {
-    const app = await openNotice({user: profile});
-    app.server.onPost(COMMENTS_URL).reply(201, buildComment('Plus tips'));
-
-    await postSalary('2 400');
-
-    await waitFor(() =>
-      expect(listRequestBodies(app, 'post', COMMENTS_URL)).toEqual([
-        {
-          kind: 'salary',
-          text: 'Plus tips',
-          salaryAmount: 2400,
-          salaryPeriod: 'hour',
-          currency: 'HUF',
-        },
-      ]),
-    );
-  });
-
-  test('an amount without text asks for a few words about the pay', async () => {
-    await openNotice({user: profile});
-    await pressButton('Add a tip, the pay or an update');
-    await pressControl('radio', 'Pay');
-    fireEvent.changeText(await screen.findByLabelText('Amount'), '2400');
-
-    await pressButton('Post');
-
-    expect(
-      await screen.findByText(/Add a few words about the pay/),
-    ).toBeVisible();
-  });
-
-  test('an unreadable amount gets an inline error', async () => {
-    await openNotice({user: profile});
-
-    await postSalary('lots');
-
-    expect(await screen.findByText(/Write the amount like/)).toBeVisible();
-  });
-
-  test('the daily limit is explained and the text is kept for editing', async () => {
-    const {server} = await openNotice({user: profile});
-    server
-      .onPost(COMMENTS_URL)
-      .reply(429, {code: 'commentLimitReached', message: ''});
-
-    await postSalary('28.50');
-    await screen.findByText(/^Not sent\. You have posted 30 comments today/);
-    await pressButton('Edit');
-
-    expect(await screen.findByDisplayValue('Plus tips')).toBeVisible();
-  });
-
-  test('blocking an author removes their comments', async () => {
-    const {server} = await openNotice({
-      user: profile,
-      prepare: app =>
-        app.server
-          .onGet(COMMENTS_URL)
-          .replyOnce(200, {items: [buildComment('Rude')], nextCursor: null}),
-    });
-    server.onPut('/blocks/author').reply(204);
-
-    await pressButton('Options for the comment by Réka');
-    await pressButton('Block author');
-    await pressButton('Block');
-
-    await waitFor(() =>
-      expect(screen.queryByText('Rude')).not.toBeOnTheScreen(),
-    );
   });
 });
 
